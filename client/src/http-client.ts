@@ -1,0 +1,112 @@
+import type { ErrorBody } from '@berthbook/domain/errors';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { ApiError, createOfflineError } from './api-error';
+
+/** A total timeout would abort slow uploads that are still progressing, so only inactivity is timed. */
+const INACTIVITY_TIMEOUT_MS = 45_000;
+
+/** The scope of one session's traffic. A late 401 reaches only the `onUnauthorized` of its own session. */
+export interface Connection {
+  /** The server's origin, or an empty string for the page's own origin. */
+  serverUrl: string;
+  token?: string;
+  signal?: AbortSignal;
+  onUnauthorized?: () => void;
+}
+
+export interface TransferOptions {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+interface RequestOptions extends TransferOptions {
+  body?: unknown;
+  query?: object;
+}
+
+type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
+
+export interface HttpClient {
+  /** `path` is relative to `/api`. Rejects with an `ApiError`. */
+  requestJson: <Result>(method: Method, path: string, options?: RequestOptions) => Promise<Result>;
+  /** `url` is relative to the server's root, as in a record's `imageUrl`. Rejects with an `ApiError`. */
+  requestFile: (method: Method, url: string, options?: RequestOptions) => Promise<DownloadedFile>;
+}
+
+export interface DownloadedFile {
+  bytes: Uint8Array<ArrayBuffer>;
+  contentType: string;
+}
+
+/** Set on every API response. A proxy's error page or a ship's captive portal lacks it, whatever its status. */
+const API_MARKER_HEADER = 'berthbook-api';
+
+export function createHttpClient(connection: Connection): HttpClient {
+  async function sendRequest<Data>(
+    config: AxiosRequestConfig,
+    options: RequestOptions,
+  ): Promise<AxiosResponse<Data>> {
+    const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
+    const parentSignals = [connection.signal, options.signal];
+    if (parentSignals.some((signal) => signal?.aborted)) throw createOfflineError();
+    for (const signal of parentSignals) signal?.addEventListener('abort', abortRequest);
+
+    let inactivityTimer = setTimeout(abortRequest, INACTIVITY_TIMEOUT_MS);
+    function restartInactivityTimer(): void {
+      clearTimeout(inactivityTimer);
+      inactivityTimer = setTimeout(abortRequest, INACTIVITY_TIMEOUT_MS);
+    }
+
+    try {
+      const response = await axios.request<Data>({
+        ...config,
+        baseURL: connection.serverUrl,
+        allowAbsoluteUrls: false,
+        data: options.body,
+        params: options.query,
+        headers: { ...config.headers, Authorization: connection.token && `Bearer ${connection.token}` },
+        signal: controller.signal,
+        validateStatus: null,
+        onDownloadProgress: restartInactivityTimer,
+        onUploadProgress: ({ progress = 0 }) => {
+          restartInactivityTimer();
+          options.onProgress?.(progress);
+        },
+      });
+      if (response.headers[API_MARKER_HEADER] === undefined) throw createOfflineError();
+      return response;
+    } catch (error) {
+      throw axios.isAxiosError(error) ? createOfflineError() : error;
+    } finally {
+      clearTimeout(inactivityTimer);
+      for (const signal of parentSignals) signal?.removeEventListener('abort', abortRequest);
+    }
+  }
+
+  function throwApiError(status: number, body: ErrorBody): never {
+    if (status === 401) connection.onUnauthorized?.();
+    throw new ApiError(status, body.error);
+  }
+
+  return {
+    async requestJson<Result>(method: Method, path: string, options: RequestOptions = {}): Promise<Result> {
+      const { status, data } = await sendRequest<unknown>(
+        // Strict parsing turns a truncated body into an error instead of a string.
+        { method, url: `/api${path}`, responseType: 'json', transitional: { silentJSONParsing: false } },
+        options,
+      );
+      if (status >= 400) throwApiError(status, data as ErrorBody);
+      return data as Result;
+    },
+
+    async requestFile(method, url, options = {}) {
+      const { status, data, headers } = await sendRequest<ArrayBuffer>(
+        { method, url, responseType: 'arraybuffer' },
+        options,
+      );
+      if (status >= 400) throwApiError(status, JSON.parse(new TextDecoder().decode(data)) as ErrorBody);
+      return { bytes: new Uint8Array(data), contentType: String(headers['content-type']) };
+    },
+  };
+}

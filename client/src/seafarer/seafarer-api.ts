@@ -1,0 +1,11 @@
+import { createHttpClient, type Connection } from '../http-client';
+import { createAuthApi, type AuthApi } from './auth-api';
+import { createHiringApi, type HiringApi } from './hiring-api';
+import { createRecordsApi, type RecordsApi } from './records-api';
+
+export type SeafarerApi = AuthApi & RecordsApi & HiringApi;
+
+export function createSeafarerApi(connection: Connection): SeafarerApi {
+  const httpClient = createHttpClient(connection);
+  return { ...createAuthApi(httpClient), ...createRecordsApi(httpClient), ...createHiringApi(httpClient) };
+}

@@ -1,0 +1,78 @@
+import { GIBIBYTE, LIMITS, MEBIBYTE } from './limits';
+
+/** The English text of every API error and field error, by error code. */
+export const ERROR_MESSAGES = {
+  required: 'Fill this in.',
+  invalid_value: 'This value is not accepted.',
+  invalid_characters: 'Remove the hidden control characters from this text.',
+  line_too_long: `Use ${LIMITS.lineLength} characters or fewer.`,
+  description_too_long: `Use ${LIMITS.descriptionLength} characters or fewer.`,
+  summary_too_long: `Use ${LIMITS.summaryLength} characters or fewer.`,
+  invalid_date: 'Enter a real date, such as 14 Mar 2027.',
+  ambiguous_date: 'Day and month could be read either way. Write the month in letters, such as 3 Apr 2027.',
+  invalid_quantity: 'Enter a whole number from 1 to 999,999.',
+
+  invalid_email: 'Enter an e-mail address, such as name@example.com.',
+  email_taken: 'This e-mail address is already registered. Sign in instead.',
+  password_too_short: `Use at least ${LIMITS.passwordMinLength} characters.`,
+  password_too_long: `Use a password of ${LIMITS.passwordMaxLength} characters or fewer.`,
+  password_too_common: 'This password is very common and easy to guess. Choose another.',
+  terms_not_accepted: 'Accept the terms to continue.',
+  invalid_credentials: 'The e-mail address or password is wrong.',
+
+  invalid_phone: 'Enter the full number with its country code, such as +63 917 555 0100.',
+  birth_date_in_future: 'The date of birth cannot be in the future.',
+  too_many_languages: `List ${LIMITS.languageCount} languages or fewer.`,
+
+  invalid_alert_lead: `Enter a number of days from 0 to ${LIMITS.alertLeadDays}.`,
+  expiry_before_issue: 'The expiry date must be on or after the issue date.',
+  document_limit: `You have reached the limit of ${LIMITS.documentsPerSeafarer} documents.`,
+  page_limit: `A document holds at most ${LIMITS.pagesPerDocument} pages.`,
+
+  invalid_imo_format: 'An IMO number has seven digits, such as IMO 9319466.',
+  invalid_imo_check_digit: 'The check digit of this IMO number does not match. Look for a typing mistake.',
+  sign_off_before_sign_on: 'Sign-off must be on or after sign-on.',
+  open_assignment_exists:
+    'Only one assignment can be without a sign-off date. Sign off the other ship first.',
+  assignment_limit: `You have reached the limit of ${LIMITS.assignmentsPerSeafarer} assignments.`,
+
+  file_missing: 'No file was sent, or the file is empty.',
+  file_too_large: `This file is larger than ${LIMITS.fileBytes / MEBIBYTE} MB.`,
+  file_type_unsupported: 'This file is not a JPEG, PNG, WebP, HEIC or PDF.',
+  file_corrupt: 'This file is damaged or incomplete and cannot be read.',
+  file_encrypted: 'This PDF is locked with a password. Use an unlocked copy.',
+  image_required: 'Choose a picture: JPEG, PNG, WebP or HEIC.',
+  image_too_large: `This image is larger than ${LIMITS.imagePixels / 1_000_000} megapixels.`,
+  storage_limit: `Your scans have reached the limit of ${LIMITS.storageBytesPerSeafarer / GIBIBYTE} GB.`,
+
+  validation_failed: 'Some fields need correcting.',
+  malformed_request: 'The request body could not be read.',
+  body_too_large: `The request is larger than ${LIMITS.jsonBodyBytes / MEBIBYTE} MB.`,
+  unauthorized: 'Sign in to continue.',
+  forbidden: 'You are not allowed to do this.',
+  not_found: 'This record was not found.',
+  record_deleted: 'This record has been deleted.',
+  id_conflict: 'This record was already saved with other details.',
+  stale_update: 'This record was changed on another device.',
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  internal_error: 'Something went wrong on our side. Try again.',
+  offline: "You're offline",
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_MESSAGES;
+
+/** Messages by field path, such as `nextOfKin.phone`. */
+export type FieldErrors = Record<string, string>;
+
+export interface ErrorBody {
+  error: { code: string; message: string; fields?: FieldErrors };
+}
+
+const codesByMessage = new Map<string, ErrorCode>(
+  Object.entries(ERROR_MESSAGES).map(([code, message]) => [message, code as ErrorCode]),
+);
+
+/** Field errors travel as English text; the code is the key of their translation. */
+export function findErrorCode(message: string): ErrorCode | undefined {
+  return codesByMessage.get(message);
+}

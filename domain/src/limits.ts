@@ -1,0 +1,21 @@
+export const MEBIBYTE = 1024 * 1024;
+export const GIBIBYTE = 1024 * MEBIBYTE;
+
+export const LIMITS = {
+  fileBytes: 10 * MEBIBYTE,
+  imagePixels: 100_000_000,
+  jsonBodyBytes: MEBIBYTE,
+  documentsPerSeafarer: 500,
+  pagesPerDocument: 40,
+  assignmentsPerSeafarer: 1000,
+  storageBytesPerSeafarer: 2 * GIBIBYTE,
+  passwordMinLength: 8,
+  passwordMaxLength: 200,
+  lineLength: 120,
+  descriptionLength: 500,
+  summaryLength: 2000,
+  languageCount: 20,
+  alertLeadDays: 365,
+} as const;
+
+export const IMAGE_ENCODING = { maxEdgePixels: 3000, jpegQuality: 0.85, photoEdgePixels: 800 } as const;

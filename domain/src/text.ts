@@ -1,0 +1,19 @@
+/** Drops case, accents, spaces and punctuation, so that `C/O` equals `c.o.` and `Peña` equals `pena`. */
+export function toSearchKey(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** True when each word of `query` occurs in one of `values`. An empty query matches everything. */
+export function matchesSearchQuery(query: string, values: readonly (string | null)[]): boolean {
+  const searchableText = values.map((value) => toSearchKey(value ?? '')).join(' ');
+  return query.split(/\s+/).every((word) => searchableText.includes(toSearchKey(word)));
+}
+
+/** Code-point order, which is the same on every device. */
+export function compareStrings(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
