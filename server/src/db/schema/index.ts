@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './files';
+export * from './records';
+export * from './users';

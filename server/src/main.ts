@@ -1,0 +1,13 @@
+import { pino } from 'pino';
+import { createDiskStorage } from './adapters/storage/disk-storage';
+import { startServer } from './server';
+import { parseSettings } from './settings';
+
+const settings = parseSettings(process.env);
+const logger = pino();
+const server = await startServer(settings, { storage: createDiskStorage(settings.STORAGE_DIR), logger });
+logger.info({ url: server.url, publicUrl: settings.PUBLIC_URL }, 'Server listening');
+
+const signal = await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+logger.info({ signal }, 'Server shutting down');
+await server.close();
