@@ -2,21 +2,15 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
-import type { Logger } from 'pino';
-import type { FileStorage } from './adapters/storage/file-storage';
 import { createApp } from './app';
-import { serializeError } from './core/error-serializer';
-import { createDatabase, migrateDatabase, type Database } from './db/database';
+import { createServices, type Adapters } from './core/services';
+import { migrateDatabase, type Database } from './db/database';
+import type { Settings } from './settings';
 
 // A 10 MiB upload takes 22 minutes at 64 kbit/s; Node's default allows 5.
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
 const SOCKET_IDLE_TIMEOUT_MS = 5 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 5_000;
-
-export interface Adapters {
-  storage: FileStorage;
-  logger: Logger;
-}
 
 export interface RunningServer {
   url: string;
@@ -37,9 +31,9 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
 
 /** Migrates the database, then listens. A `PORT` of 0 selects a free port. */
 export async function startServer(settings: Settings, adapters: Adapters): Promise<RunningServer> {
-  const logger = adapters.logger.child({}, { serializers: { err: serializeError } });
-  const database = createDatabase(settings.DATABASE_URL, logger);
-  const app = createApp({ ...adapters, logger, database });
+  const services = createServices(settings.DATABASE_URL, adapters);
+  const { database, fileStore } = services;
+  const app = createApp(services);
   const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, getRequestListener(app.fetch));
   httpServer.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
 
@@ -50,6 +44,7 @@ export async function startServer(settings: Settings, adapters: Adapters): Promi
 
   try {
     await migrateDatabase(database);
+    await fileStore.purgeFiles();
     await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   } catch (error) {
     await database.$client.end();

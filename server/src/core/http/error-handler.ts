@@ -1,0 +1,20 @@
+import type { ErrorBody } from '@berthbook/domain/errors';
+import type { ErrorHandler } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import type { Logger } from 'pino';
+import { ApiError } from '../api-error';
+
+function toApiError(error: Error): ApiError {
+  if (error instanceof ApiError) return error;
+  // Hono's validators throw these for invalid JSON and for a wrong content type.
+  if (error instanceof HTTPException && error.status < 500) return new ApiError('malformed_request');
+  return new ApiError('internal_error');
+}
+
+export function createErrorHandler(logger: Logger): ErrorHandler {
+  return (error, c) => {
+    const { status, code, message, fields } = toApiError(error);
+    if (status >= 500) logger.error({ err: error, method: c.req.method, path: c.req.path }, 'Request failed');
+    return c.json({ error: { code, message, fields } } satisfies ErrorBody, status);
+  };
+}

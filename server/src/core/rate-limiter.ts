@@ -1,0 +1,45 @@
+import { getTableName } from 'drizzle-orm';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Database } from '../db/database';
+import { rateLimits } from '../db/schema';
+import { ApiError } from './api-error';
+import { computeSha256 } from './sha256';
+
+export const RATE_LIMITS = {
+  loginFailuresPerAccount: { maxAttempts: 10, windowSeconds: 10 * 60 },
+  // A whole crew shares one IP address.
+  authRequestsPerAddress: { maxAttempts: 2000, windowSeconds: 10 * 60 },
+} as const;
+
+export interface RateLimiter {
+  /** Rejects with `rate_limited` once `key` has used up its attempts. */
+  consumeAttempt: (key: string) => Promise<void>;
+  resetAttempts: (key: string) => Promise<void>;
+}
+
+/** The counters are in PostgreSQL, so all server processes share them. Keys are stored hashed. */
+export function createRateLimiter(database: Database, name: keyof typeof RATE_LIMITS): RateLimiter {
+  const limiter = new RateLimiterPostgres({
+    storeClient: database.$client,
+    storeType: 'pool',
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    keyPrefix: name,
+    points: RATE_LIMITS[name].maxAttempts,
+    duration: RATE_LIMITS[name].windowSeconds,
+  });
+
+  return {
+    async consumeAttempt(key) {
+      try {
+        await limiter.consume(computeSha256(key));
+      } catch (error) {
+        throw error instanceof RateLimiterRes ? new ApiError('rate_limited') : error;
+      }
+    },
+
+    async resetAttempts(key) {
+      await limiter.delete(computeSha256(key));
+    },
+  };
+}

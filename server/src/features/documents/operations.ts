@@ -1,0 +1,79 @@
+import { IMAGE_ENCODING, LIMITS } from '@berthbook/domain/limits';
+import {
+  documentFieldsSchema,
+  type DocumentCreate,
+  type DocumentRecord,
+  type DocumentUpdate,
+} from '@berthbook/domain/schemas/document';
+import { releaseFiles } from '../../core/files/file-store';
+import {
+  createRecord,
+  deleteRecord,
+  updateRecord,
+  type RecordKey,
+  type RecordKind,
+} from '../../core/records/owned-records';
+import { withUserLock } from '../../core/records/user-lock';
+import type { Services } from '../../core/services';
+import { documents } from '../../db/schema';
+import { attachPage, listPages } from './pages';
+
+const DOCUMENT_KIND: RecordKind<typeof documents> = {
+  table: documents,
+  fieldsSchema: documentFieldsSchema,
+  maxCount: LIMITS.documentsPerSeafarer,
+  limitErrorCode: 'document_limit',
+};
+const PAGE_CONVERSION = { maxEdgePixels: IMAGE_ENCODING.maxEdgePixels, acceptsPdf: true };
+
+interface DocumentOperations {
+  listDocuments: (userId: string) => Promise<DocumentRecord[]>;
+  getDocument: (key: RecordKey) => Promise<DocumentRecord>;
+  createDocument: (userId: string, request: DocumentCreate) => Promise<DocumentRecord>;
+  updateDocument: (key: RecordKey, request: DocumentUpdate) => Promise<DocumentRecord>;
+  deleteDocument: (key: RecordKey) => Promise<void>;
+  /** The caller deletes the file at `filePath` afterwards. */
+  storePage: (key: RecordKey, filePath: string, pageId?: string) => Promise<DocumentRecord>;
+}
+
+export function createDocumentOperations({
+  database,
+  fileStore,
+  recordReader,
+}: Services): DocumentOperations {
+  const { listDocuments, getDocument } = recordReader;
+
+  return {
+    listDocuments,
+    getDocument,
+
+    async createDocument(userId, request) {
+      const key = await withUserLock(database, userId, (transaction) =>
+        createRecord(transaction, DOCUMENT_KIND, userId, request),
+      );
+      return getDocument(key);
+    },
+
+    async updateDocument(key, request) {
+      await withUserLock(database, key.userId, (transaction) =>
+        updateRecord(transaction, DOCUMENT_KIND, key, request),
+      );
+      return getDocument(key);
+    },
+
+    async deleteDocument(key) {
+      await withUserLock(database, key.userId, async (transaction) => {
+        const fileIds = (await listPages(transaction, key)).map((page) => page.fileId);
+        await deleteRecord(transaction, DOCUMENT_KIND, key);
+        await releaseFiles(transaction, fileIds);
+      });
+      await fileStore.purgeFiles();
+    },
+
+    async storePage(key, filePath, pageId) {
+      const file = { ownerUserId: key.userId, filePath, ...PAGE_CONVERSION };
+      await fileStore.storeFile(file, (transaction, fileId) => attachPage(transaction, key, fileId, pageId));
+      return getDocument(key);
+    },
+  };
+}

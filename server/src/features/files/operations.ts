@@ -1,0 +1,33 @@
+import type { User } from '@berthbook/domain/schemas/auth';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { canReadFile } from '../../core/access';
+import { ApiError } from '../../core/api-error';
+import type { FileVariant } from '../../core/files/file-store';
+import type { Services } from '../../core/services';
+import { files } from '../../db/schema';
+
+interface ReadableFile {
+  contentType: string;
+  openStream: () => Promise<ReadableStream<Uint8Array>>;
+}
+
+interface FileOperations {
+  getFile: (viewer: User, fileId: string, variant: FileVariant) => Promise<ReadableFile>;
+}
+
+export function createFileOperations({ database, fileStore }: Services): FileOperations {
+  const fileQuery = database.query.files
+    .findFirst({ where: and(eq(files.id, sql.placeholder('fileId')), isNull(files.purgeAt)) })
+    .prepare('get_file');
+
+  return {
+    async getFile(viewer, fileId, variant) {
+      const file = await fileQuery.execute({ fileId });
+      if (!file || !canReadFile(viewer, file)) throw new ApiError('not_found');
+      return {
+        contentType: variant === 'thumbnail' ? 'image/jpeg' : file.contentType,
+        openStream: () => fileStore.readFile(fileId, variant),
+      };
+    },
+  };
+}
