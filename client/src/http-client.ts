@@ -41,6 +41,15 @@ export interface DownloadedFile {
 /** Set on every API response. A proxy's error page or a ship's captive portal lacks it, whatever its status. */
 const API_MARKER_HEADER = 'berthbook-api';
 
+/** The API sends only valid JSON, so `bodyText` that fails to parse was truncated in transit. */
+function parseJsonBody(bodyText: string): unknown {
+  try {
+    return JSON.parse(bodyText);
+  } catch {
+    throw createOfflineError();
+  }
+}
+
 export function createHttpClient(connection: Connection): HttpClient {
   async function sendRequest<Data>(
     config: AxiosRequestConfig,
@@ -84,20 +93,19 @@ export function createHttpClient(connection: Connection): HttpClient {
     }
   }
 
-  function throwApiError(status: number, body: ErrorBody): never {
+  function throwApiError(status: number, bodyText: string): never {
     if (status === 401) connection.onUnauthorized?.();
-    throw new ApiError(status, body.error);
+    throw new ApiError(status, (parseJsonBody(bodyText) as ErrorBody).error);
   }
 
   return {
     async requestJson<Result>(method: Method, path: string, options: RequestOptions = {}): Promise<Result> {
-      const { status, data } = await sendRequest<unknown>(
-        // Strict parsing turns a truncated body into an error instead of a string.
-        { method, url: `/api${path}`, responseType: 'json', transitional: { silentJSONParsing: false } },
+      const { status, data } = await sendRequest<string>(
+        { method, url: `/api${path}`, responseType: 'text' },
         options,
       );
-      if (status >= 400) throwApiError(status, data as ErrorBody);
-      return data as Result;
+      if (status >= 400) throwApiError(status, data);
+      return (status === 204 ? undefined : parseJsonBody(data)) as Result;
     },
 
     async requestFile(method, url, options = {}) {
@@ -105,7 +113,7 @@ export function createHttpClient(connection: Connection): HttpClient {
         { method, url, responseType: 'arraybuffer' },
         options,
       );
-      if (status >= 400) throwApiError(status, JSON.parse(new TextDecoder().decode(data)) as ErrorBody);
+      if (status >= 400) throwApiError(status, new TextDecoder().decode(data));
       return { bytes: new Uint8Array(data), contentType: String(headers['content-type']) };
     },
   };

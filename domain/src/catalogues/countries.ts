@@ -36,8 +36,11 @@ const DEMONYMS: Record<string, string> = {
   VN: 'Vietnamese',
 };
 
+/** The library lists it for both CG and CD. */
+const AMBIGUOUS_NAME = 'Congo';
+
 function buildCountryEntry([countryCode, names]: [string, string | string[]]): CatalogueEntry {
-  const [name = countryCode, ...otherNames] = [names].flat();
+  const [name = countryCode, ...otherNames] = [names].flat().filter((text) => text !== AMBIGUOUS_NAME);
   const demonym = DEMONYMS[countryCode];
   return { name, aliases: [...(demonym ? [demonym] : []), ...otherNames, countryCode] };
 }

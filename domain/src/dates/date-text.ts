@@ -43,8 +43,12 @@ function buildSingleReading(date: IsoDate | null): DateReadings {
 
 /** Reads `2016-09-14`, `14/09/2016`, `14.09.16`, `14-Sep-2016`, `14SEP16` and `September 14th, 2016`. */
 export function parseDateReadings(text: string, monthLabels: readonly string[] = []): DateReadings {
-  const withoutOrdinals = text.toLowerCase().replace(/(\d)(st|nd|rd|th)\b/g, '$1');
-  const [first, second, third, ...surplus] = withoutOrdinals.match(/\d+|[^\d\s.,/-]+/g) ?? [];
+  // NFKC converts the full-width digits and separators of Chinese and Japanese keyboards.
+  const withoutOrdinals = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/(\d)(st|nd|rd|th)\b/g, '$1');
+  const [first, second, third, ...surplus] = withoutOrdinals.match(/\d+|[^\d\s.,/\u2010-\u2015-]+/g) ?? [];
   if (!first || !second || !third || surplus.length > 0) return buildSingleReading(null);
 
   const leadingMonth = parseMonthName(first, monthLabels);
