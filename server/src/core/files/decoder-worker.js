@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import heicDecoder from 'heic-decode';
 
-/** @typedef {{ width: number, height: number, data: Uint8Array | Uint8ClampedArray }} RgbaBitmap */
+/** @import { DecoderTasks, RgbaBitmap } from './decoder-tasks' */
 
 const BOX_HEADER_BYTES = 8;
 
@@ -30,7 +30,7 @@ function isHeicTruncated(buffer) {
 }
 
 /**
- * @param {{ filePath: string, maxPixels: number }} task
+ * @param {DecoderTasks['decodeHeic']} task
  * @returns {Promise<RgbaBitmap>}
  */
 export async function decodeHeic({ filePath, maxPixels }) {
@@ -48,7 +48,7 @@ export async function decodeHeic({ filePath, maxPixels }) {
 }
 
 /**
- * @param {{ filePath: string, edgePixels: number }} task
+ * @param {DecoderTasks['renderFirstPdfPage']} task
  * @returns {Promise<RgbaBitmap>}
  */
 export async function renderFirstPdfPage({ filePath, edgePixels }) {

@@ -5,7 +5,7 @@ import { fileTypeFromFile } from 'file-type';
 import { Piscina } from 'piscina';
 import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../api-error';
-import type * as decoderWorker from './decoder-worker.js';
+import type { DecoderTasks, RgbaBitmap } from './decoder-tasks';
 
 const THUMBNAIL_EDGE_PIXELS = 480;
 const DECODE_TIMEOUT_MS = 60_000;
@@ -24,7 +24,7 @@ interface ConvertedFile {
 }
 
 // Threads start on demand and exit when idle, which frees their WebAssembly memory.
-const decoderPool = new Piscina<object, decoderWorker.RgbaBitmap>({
+const decoderPool = new Piscina<object, RgbaBitmap>({
   filename: new URL('decoder-worker.js', import.meta.url).href,
   minThreads: 0,
   idleTimeout: 10_000,
@@ -33,9 +33,9 @@ const decoderPool = new Piscina<object, decoderWorker.RgbaBitmap>({
 // Each input is read once, so the cache would only hold memory and deleted files.
 sharp.cache(false);
 
-async function decodeInWorker<Name extends keyof typeof decoderWorker>(
+async function decodeInWorker<Name extends keyof DecoderTasks>(
   name: Name,
-  task: Parameters<(typeof decoderWorker)[Name]>[0],
+  task: DecoderTasks[Name],
 ): Promise<Sharp> {
   const signal = AbortSignal.timeout(DECODE_TIMEOUT_MS);
   const { data, width, height } = await decoderPool.run(task, { name, signal });

@@ -16,17 +16,18 @@ export const setApiHeaders = createMiddleware((c, next) => {
   return next();
 });
 
-const limitBody = bodyLimit({
-  maxSize: LIMITS.jsonBodyBytes,
-  onError() {
-    throw new ApiError('body_too_large');
-  },
-});
+function rejectOversizedBody(): never {
+  throw new ApiError('body_too_large');
+}
+
+const limitChunkedBody = bodyLimit({ maxSize: LIMITS.jsonBodyBytes, onError: rejectOversizedBody });
 
 /** Multipart bodies are exempt: `withUpload` enforces their limit while it streams them. */
 export const limitJsonBody = createMiddleware((c, next) => {
-  const isMultipart = c.req.header('Content-Type')?.startsWith('multipart/form-data');
-  return c.req.method === 'GET' || isMultipart ? next() : limitBody(c, next);
+  if (c.req.header('Content-Type')?.startsWith('multipart/form-data')) return next();
+  // `bodyLimit` opens the body stream; left unread, it stalls the next request on the same connection.
+  if (c.req.header('Transfer-Encoding')) return limitChunkedBody(c, next);
+  return Number(c.req.header('Content-Length')) > LIMITS.jsonBodyBytes ? rejectOversizedBody() : next();
 });
 
 /** For list routes only: on a small response, compression and hashing cost more than they save. */

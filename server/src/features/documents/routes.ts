@@ -101,8 +101,7 @@ export function createDocumentRoutes(services: Services): Router {
 
   routes.openapi(uploadPageRoute, async (c) => {
     const key = { userId: c.var.seafarer.id, id: c.req.valid('param').id };
-    // Rejects a missing document before the body is received.
-    await operations.getDocument(key);
+    // The document is checked after the body arrives: a client that is still sending would miss a 410.
     const document = await withUpload(c.env.incoming, ({ filePath, fields }) =>
       operations.storePage(key, filePath, parseInput(pageFieldsSchema, fields).pageId),
     );

@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { parseSettings } from './settings';
+
+const REQUIRED_SETTINGS = {
+  DATABASE_URL: 'postgres://localhost/berthbook',
+  PUBLIC_URL: 'https://example.com',
+  STORAGE_DIR: 'files',
+};
+
+test('defaults to loopback and port 3000', () => {
+  expect(parseSettings({ ...REQUIRED_SETTINGS, PORT: '' })).toEqual({
+    ...REQUIRED_SETTINGS,
+    HOST: '127.0.0.1',
+    PORT: 3000,
+  });
+});
+
+test('names every missing setting', () => {
+  expect(() => parseSettings({})).toThrow(
+    'DATABASE_URL is not set; PUBLIC_URL is not set; STORAGE_DIR is not set',
+  );
+});
+
+test.each([
+  ['DATABASE_URL', 'mysql://localhost'],
+  ['PUBLIC_URL', 'example.com'],
+  ['PORT', 'http'],
+  ['PORT', '70000'],
+])('names %s when it is %s', (name, value) => {
+  expect(() => parseSettings({ ...REQUIRED_SETTINGS, [name]: value })).toThrow(`${name} must be`);
+});

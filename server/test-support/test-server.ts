@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sessionSchema, type RegistrationRequest, type Session } from '@berthbook/domain/schemas/auth';
+import { pino } from 'pino';
+import { afterAll } from 'vitest';
+import { createDiskStorage } from '../src/adapters/storage/disk-storage';
+import type { FileStorage } from '../src/adapters/storage/file-storage';
+import { startServer, type RunningServer } from '../src/server';
+import { parseSettings } from '../src/settings';
+import { createTestClient, type TestClient } from './test-client';
+import { createTestDatabase } from './test-database';
+
+interface TestServer extends RunningServer {
+  anonymous: TestClient;
+  storage: FileStorage;
+  logLines: string[];
+  registerSeafarer: () => Promise<TestClient & Session>;
+  countStoredFiles: () => Promise<number>;
+}
+
+export function buildRegistration(overrides: object = {}): RegistrationRequest {
+  const email = `${randomUUID()}@example.com`;
+  return {
+    fullName: 'Test Seafarer',
+    email,
+    password: 'correct horse 41',
+    termsAccepted: true,
+    ...overrides,
+  };
+}
+
+export async function startTestServer(databaseUrl: string): Promise<TestServer> {
+  const storageDirectory = await mkdtemp(join(tmpdir(), 'berthbook-test-'));
+  const storage = createDiskStorage(storageDirectory);
+  const logLines: string[] = [];
+  const logger = pino({}, { write: (line) => logLines.push(line) });
+  const settings = parseSettings({
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: 'http://127.0.0.1',
+    PORT: '0',
+    STORAGE_DIR: storageDirectory,
+  });
+  const server = await startServer(settings, { storage, logger });
+  const anonymous = createTestClient(server.url);
+
+  return {
+    ...server,
+    anonymous,
+    storage,
+    logLines,
+
+    async registerSeafarer() {
+      const session = sessionSchema.parse(
+        (await anonymous.post('/api/auth/register', buildRegistration())).body,
+      );
+      return { ...session, ...createTestClient(server.url, session.token) };
+    },
+
+    async countStoredFiles() {
+      const entries = await readdir(storageDirectory, { recursive: true, withFileTypes: true });
+      return entries.filter((entry) => entry.isFile()).length;
+    },
+
+    async close() {
+      await server.close();
+      await rm(storageDirectory, { recursive: true });
+    },
+  };
+}
+
+/** Starts a server on its own database, and removes both after the test file. */
+export async function setUpTestServer(): Promise<TestServer> {
+  const testDatabase = await createTestDatabase();
+  const server = await startTestServer(testDatabase.url);
+  afterAll(() => server.close().finally(testDatabase.drop));
+  return server;
+}
