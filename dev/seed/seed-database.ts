@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { hasErrorCode } from '@berthbook/client/api-error';
+import { createSeafarerApi, type SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
+import { toIsoDate, type IsoDate } from '@berthbook/domain/dates/iso-date';
+import type { DocumentFields } from '@berthbook/domain/schemas/document';
+import type { RunningServer } from '@berthbook/server/server';
+import { buildAssignments, buildDocuments, buildProfile, SEAFARER_NAME } from './seafarer-career';
+import { renderPortrait, renderSpecimenScan } from './specimen-images';
+import { SEAFARER_LOGIN, VISITOR_LOGIN, type TestLogin } from './test-logins';
+
+/** Returns undefined when the user already exists. */
+async function registerNewUser(
+  serverUrl: string,
+  fullName: string,
+  { email, password }: TestLogin,
+): Promise<SeafarerApi | undefined> {
+  try {
+    const { token } = await createSeafarerApi({ serverUrl }).registerUser({
+      fullName,
+      email,
+      password,
+      termsAccepted: true,
+    });
+    return createSeafarerApi({ serverUrl, token });
+  } catch (error) {
+    if (hasErrorCode(error, 'email_taken')) return undefined;
+    throw error;
+  }
+}
+
+async function seedDocument(api: SeafarerApi, fields: DocumentFields): Promise<void> {
+  const { id: documentId } = await api.createDocument(fields);
+  await api.uploadPage({
+    documentId,
+    pageId: randomUUID(),
+    file: await renderSpecimenScan(fields, SEAFARER_NAME),
+  });
+}
+
+async function seedCareer(api: SeafarerApi, today: IsoDate): Promise<void> {
+  await Promise.all([
+    api.updateProfile(buildProfile(today)),
+    renderPortrait().then((portrait) => api.uploadPhoto(portrait)),
+    ...buildAssignments(today).map((fields) => api.createAssignment(fields)),
+    ...buildDocuments(today).map((fields) => seedDocument(api, fields)),
+  ]);
+}
+
+/** Skips users that already exist, so edits made during development survive a restart. */
+export async function seedDatabase({ url }: RunningServer): Promise<void> {
+  await registerNewUser(url, 'Noel Newcomer', VISITOR_LOGIN);
+  const seafarerApi = await registerNewUser(url, SEAFARER_NAME, SEAFARER_LOGIN);
+  if (seafarerApi) await seedCareer(seafarerApi, toIsoDate(new Date()));
+}
