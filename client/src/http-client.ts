@@ -39,7 +39,7 @@ export interface DownloadedFile {
 }
 
 /** Set on every API response. A proxy's error page or a ship's captive portal lacks it, whatever its status. */
-const API_MARKER_HEADER = 'berthbook-api';
+export const API_MARKER_HEADER = 'berthbook-api';
 
 /** The API sends only valid JSON, so `bodyText` that fails to parse was truncated in transit. */
 function parseJsonBody(bodyText: string): unknown {

@@ -69,3 +69,8 @@ export function computeSeaTime(assignments: readonly SeaService[], today: IsoDat
     byYear: sumByYear(spans),
   };
 }
+
+/** The days of one assignment, before any overlap is removed. */
+export function countSeaDays({ signOn, signOff }: ServicePeriod, today: IsoDate): number {
+  return countDaysInclusive(signOn, signOff ?? today);
+}

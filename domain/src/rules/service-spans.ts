@@ -93,3 +93,7 @@ export function conflictsWithOpenAssignment(
     assignments.some((other) => other.id !== candidate.id && other.signOff === null)
   );
 }
+
+export function isOnBoard({ signOn, signOff }: ServicePeriod, date: IsoDate): boolean {
+  return signOn <= date && (signOff === null || date <= signOff);
+}

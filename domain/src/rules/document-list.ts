@@ -1,0 +1,33 @@
+import { DOCUMENT_CATEGORIES, DOCUMENT_TYPES } from '../catalogues/document-types';
+import type { DocumentFields } from '../schemas/document';
+import { compareStrings, matchesSearchQuery } from '../text';
+import { compareByExpiry, type Expiry } from './document-status';
+
+type ListedDocument = Pick<DocumentFields, 'category' | 'type' | 'title' | 'number' | 'issuer'> & Expiry;
+
+/** Also matches a type's aliases, so that `CDC` finds a seaman's book. */
+export function searchDocuments<Item extends ListedDocument>(
+  documents: readonly Item[],
+  query: string,
+): Item[] {
+  if (query.trim() === '') return [...documents];
+  return documents.filter(({ type, title, number, issuer }) =>
+    matchesSearchQuery(query, [
+      title,
+      type,
+      number,
+      issuer,
+      ...(DOCUMENT_TYPES.findEntry(type)?.aliases ?? []),
+    ]),
+  );
+}
+
+/** Certificates, travel documents, then others; within each, the earliest expiry first. */
+export function sortByCategory<Item extends ListedDocument>(documents: readonly Item[]): Item[] {
+  return [...documents].sort(
+    (first, second) =>
+      DOCUMENT_CATEGORIES.indexOf(first.category) - DOCUMENT_CATEGORIES.indexOf(second.category) ||
+      compareByExpiry(first, second) ||
+      compareStrings(first.title, second.title),
+  );
+}

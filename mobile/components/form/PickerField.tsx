@@ -1,0 +1,40 @@
+import type { Catalogue } from '@berthbook/domain/catalogues/catalogue';
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { CatalogueSelect } from './CatalogueSelect';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+interface PickerFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  catalogue: Catalogue;
+  /** Replaces the default of writing the value to this field alone. */
+  onSelect?: (value: string) => void;
+}
+
+export function PickerField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  catalogue,
+  onSelect,
+}: PickerFieldProps<Values, Output>): ReactElement {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error}>
+      <CatalogueSelect
+        ref={ref}
+        label={label}
+        placeholder={t('form.choose')}
+        catalogue={catalogue}
+        value={String(value ?? '')}
+        isInvalid={fieldState.invalid}
+        onChange={onSelect ?? onChange}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,54 @@
+import { DocumentStatusBadge } from '@/components/documents/DocumentStatusBadge';
+import { ExpiryText } from '@/components/documents/ExpiryText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
+import { EXPIRY_WINDOW_DAYS, listExpiringDocuments } from '@berthbook/domain/rules/document-status';
+import type { DocumentRecord } from '@berthbook/domain/schemas/document';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CardRow } from './CardRow';
+
+const COLLAPSED_ROW_COUNT = 5;
+
+export function ExpiringDocumentsCard({ documents }: { documents: DocumentRecord[] }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const expiringDocuments = listExpiringDocuments(documents, today);
+  const hiddenCount = expiringDocuments.length - COLLAPSED_ROW_COUNT;
+
+  return (
+    <Card hasGoldEdge title={t('home.expiringTitle', { days: EXPIRY_WINDOW_DAYS })}>
+      {documents.length === 0 && (
+        <>
+          <Text variant="detail">{t('documents.emptyMessage')}</Text>
+          <Button label={t('documents.addFirst')} href="/documents/new" />
+        </>
+      )}
+      {documents.length > 0 && expiringDocuments.length === 0 && (
+        <View className="flex-row items-center gap-2">
+          <Icon icon={CircleCheck} color="success" />
+          <Text variant="detail" className="flex-1">
+            {t('home.nothingExpiring')}
+          </Text>
+        </View>
+      )}
+      {expiringDocuments.slice(0, COLLAPSED_ROW_COUNT).map((document) => (
+        <CardRow key={document.id} href={`/documents/${document.id}`}>
+          <Text variant="strong">{document.title}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <DocumentStatusBadge document={document} today={today} />
+            <ExpiryText expiryDate={document.expiryDate} today={today} />
+          </View>
+        </CardRow>
+      ))}
+      {hiddenCount > 0 && (
+        <Button variant="link" label={t('home.moreExpiring', { count: hiddenCount })} href="/documents" />
+      )}
+    </Card>
+  );
+}

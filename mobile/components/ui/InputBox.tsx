@@ -1,0 +1,51 @@
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+import { mergeClasses } from './merge-classes';
+import { usePalette } from './PaletteScope';
+
+export type InputBoxProps = ComponentProps<typeof TextInput> & {
+  label: string;
+  isInvalid?: boolean;
+  /** A control at the right edge of the box. */
+  accessory?: ReactNode;
+};
+
+export function InputBox({
+  label,
+  isInvalid = false,
+  accessory,
+  className,
+  onBlur,
+  ...inputProps
+}: InputBoxProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      className={mergeClasses(
+        'flex-row items-center border border-outline bg-card',
+        isFocused && 'border-link',
+        isInvalid && 'border-danger',
+      )}
+    >
+      <TextInput
+        aria-label={label}
+        aria-invalid={isInvalid}
+        placeholderTextColor={usePalette().outline}
+        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        {...inputProps}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        // No line height: on iOS it pushes single-line text off centre.
+        className={mergeClasses(
+          'min-h-12 min-w-0 flex-1 px-3 font-sans text-[16px] text-foreground',
+          inputProps.multiline && 'min-h-28 py-3',
+          className,
+        )}
+      />
+      {accessory}
+    </View>
+  );
+}

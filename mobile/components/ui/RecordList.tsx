@@ -1,0 +1,41 @@
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { mergeClasses } from './merge-classes';
+
+const COLUMN_CLASSES = 'w-full max-w-column self-center px-4';
+
+interface RecordListProps<Item> {
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactNode;
+  onRefresh: () => Promise<unknown>;
+  emptyState: ReactNode;
+  header?: ReactNode;
+}
+
+export function RecordList<Item extends { id: string }>({
+  items,
+  renderItem,
+  onRefresh,
+  emptyState,
+  header,
+}: RecordListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      {...usePullToRefresh(onRefresh)}
+      data={items}
+      keyExtractor={({ id }) => id}
+      keyboardShouldPersistTaps="handled"
+      // Enabled, it would scroll an item that was added at the top out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item, index }) => (
+        <View className={mergeClasses(COLUMN_CLASSES, 'pb-4')}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={
+        <View className={mergeClasses(COLUMN_CLASSES, 'gap-4 pt-4', header ? 'pb-4' : null)}>{header}</View>
+      }
+      ListEmptyComponent={<View className={COLUMN_CLASSES}>{emptyState}</View>}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { mergeClasses } from './merge-classes';
+import { createSpaceKeyProps } from './space-key';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly Value[];
+  getOptionLabel: (option: Value) => string;
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  getOptionLabel,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <Text variant="label">{label}</Text>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        className="flex-row flex-wrap border border-outline bg-card p-0.5"
+      >
+        {options.map((option) => (
+          <Touchable
+            key={option}
+            {...createSpaceKeyProps(() => onChange(option))}
+            role="radio"
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            className={mergeClasses(
+              'grow items-center justify-center border-b-2 border-card bg-card px-2',
+              option === value && 'border-gold bg-navy',
+            )}
+          >
+            <Text
+              variant="detail"
+              className={mergeClasses('font-medium', option === value && 'text-on-navy')}
+            >
+              {getOptionLabel(option)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}

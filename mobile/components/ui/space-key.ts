@@ -1,0 +1,4 @@
+/** Phones activate a focused control themselves. */
+export function createSpaceKeyProps(_onActivate: () => void): object {
+  return {};
+}

@@ -1,0 +1,25 @@
+import { useAssignments } from '@/hooks/assignments/useAssignments';
+import { useDocuments } from '@/hooks/documents/useDocuments';
+import { useProfile } from '@/hooks/profile/useProfile';
+import { combineQueryStates, type QueryState } from '@/hooks/query-state';
+import type { Assignment } from '@berthbook/domain/schemas/assignment';
+import type { DocumentRecord } from '@berthbook/domain/schemas/document';
+import type { Profile } from '@berthbook/domain/schemas/profile';
+import { useQueryClient } from '@tanstack/react-query';
+
+export interface HomeOverview {
+  profile: Profile;
+  documents: DocumentRecord[];
+  assignments: Assignment[];
+}
+
+export function useHomeOverview(): QueryState<HomeOverview> {
+  const queryClient = useQueryClient();
+  const queries = [useProfile(), useDocuments(), useAssignments()] as const;
+  const [{ data: profile }, { data: documents }, { data: assignments }] = queries;
+  const overview = profile && documents && assignments && { profile, documents, assignments };
+  return {
+    ...combineQueryStates([...queries], overview),
+    refetch: () => queryClient.refetchQueries({ type: 'active' }),
+  };
+}

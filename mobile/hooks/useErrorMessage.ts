@@ -1,0 +1,26 @@
+import { DeviceError } from '@/services/device-error';
+import { ApiError } from '@berthbook/client/api-error';
+import { findErrorCode } from '@berthbook/domain/errors';
+import { useTranslation } from 'react-i18next';
+
+interface ErrorMessages {
+  /** A message that this version of the app does not know is shown as the server sent it. */
+  translateMessage: (englishMessage: string) => string;
+  describeError: (error: unknown) => string;
+}
+
+export function useErrorMessage(): ErrorMessages {
+  const { t } = useTranslation();
+
+  function translateMessage(englishMessage: string): string {
+    const code = findErrorCode(englishMessage);
+    return code ? t(`errors.${code}`) : englishMessage;
+  }
+
+  function describeError(error: unknown): string {
+    if (error instanceof ApiError) return translateMessage(error.message);
+    return t(error instanceof DeviceError ? `errors.${error.code}` : 'errors.unexpected');
+  }
+
+  return { translateMessage, describeError };
+}

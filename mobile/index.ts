@@ -1,0 +1,7 @@
+import { startApp } from '@/lib/start-app';
+import { createHttpBackend } from '@/services/backend/http-backend';
+import { getServerUrl } from '@/services/backend/server-url';
+import { createServices } from '@/services/services';
+import { ctx } from 'expo-router/_ctx';
+
+startApp(ctx, createServices(createHttpBackend(getServerUrl())));

@@ -1,0 +1,60 @@
+import type { StoredSession } from '@/services/session-storage/session-storage';
+import type { SessionStore, SignOutReason } from '@/store/session-store';
+import type { ScopeDependencies, SessionScope } from './session-scope';
+
+export interface SessionManager {
+  /** Non-null exactly while the session store holds a session. */
+  getScope: () => SessionScope | null;
+  restoreSession: () => Promise<void>;
+  startSession: (session: StoredSession, options: { isNewUser: boolean }) => Promise<void>;
+  endSession: (reason: SignOutReason) => Promise<void>;
+}
+
+export function createSessionManager(
+  dependencies: ScopeDependencies & { sessionStore: SessionStore },
+): SessionManager {
+  const { services, sessionStore, feedbackStore } = dependencies;
+  let scope: SessionScope | null = null;
+
+  async function openScope(session: StoredSession, isNewUser: boolean): Promise<void> {
+    const { openSessionScope } = await import('./session-scope');
+    scope = await openSessionScope(dependencies, session, () => {
+      if (scope?.session === session) void endSession('expired');
+    });
+    sessionStore.setState({ session, isNewUser, signOutReason: null });
+    scope.startBackgroundTasks();
+  }
+
+  async function endSession(reason: SignOutReason): Promise<void> {
+    if (!scope) return;
+    const { session, closeScope } = scope;
+    scope = null;
+    feedbackStore.getState().dialog?.closeDialog('cancel');
+    try {
+      await services.sessionStorage.deleteSession(session);
+      if (reason === 'requested') {
+        // Sign-out must work offline. A token that could not be revoked no longer exists on any device.
+        services.backend
+          .createApi({ token: session.token })
+          .logOut()
+          .catch(() => undefined);
+      }
+      await closeScope();
+    } finally {
+      sessionStore.setState({ session: null, isNewUser: false, signOutReason: reason });
+    }
+  }
+
+  return {
+    getScope: () => scope,
+    restoreSession: async () => {
+      const session = await services.sessionStorage.loadSession();
+      if (session) await openScope(session, false);
+    },
+    startSession: async (session, { isNewUser }) => {
+      await services.sessionStorage.saveSession(session);
+      await openScope(session, isNewUser);
+    },
+    endSession,
+  };
+}

@@ -1,0 +1,11 @@
+import { account } from './account';
+import { assignments } from './assignments';
+import { common } from './common';
+import { documents } from './documents';
+import { errors } from './errors';
+import { hiring } from './hiring';
+import { profile } from './profile';
+
+export const en = { ...common, ...errors, ...account, ...profile, ...documents, ...assignments, ...hiring };
+
+export type Translation = typeof en;

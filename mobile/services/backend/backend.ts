@@ -1,0 +1,9 @@
+import type { Connection } from '@berthbook/client/http-client';
+import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
+
+export type BackendConnection = Omit<Connection, 'serverUrl'>;
+
+export interface Backend {
+  serverUrl: string;
+  createApi: (connection: BackendConnection) => SeafarerApi;
+}

@@ -1,0 +1,35 @@
+import { LIMITS } from '@berthbook/domain/limits';
+import { filetypemime } from 'magic-bytes.js';
+import { DeviceError } from '../device-error';
+import { getFileSize, openUploadSource, readFileHead } from './file-access';
+import { pickFiles } from './file-picker';
+import { CAN_DECODE_HEIC, encodeJpeg } from './jpeg-encoder';
+import type { EncodeOptions, LocalFile, MediaService } from './media-service';
+
+const SIGNATURE_BYTE_COUNT = 64;
+const HEIC_TYPES = ['image/heic', 'image/heif'];
+const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', ...HEIC_TYPES];
+
+async function measureFile(uri: string, contentType: LocalFile['contentType']): Promise<LocalFile> {
+  const byteSize = await getFileSize(uri);
+  if (byteSize > LIMITS.fileBytes) throw new DeviceError('file_too_large');
+  return { uri, contentType, byteSize };
+}
+
+async function prepareFile(uri: string, options: EncodeOptions): Promise<LocalFile> {
+  const detectedTypes = filetypemime(await readFileHead(uri, SIGNATURE_BYTE_COUNT));
+  if (detectedTypes.includes('application/pdf')) return measureFile(uri, 'application/pdf');
+
+  const imageType = detectedTypes.find((type) => IMAGE_TYPES.includes(type));
+  if (!imageType) throw new DeviceError('file_type_unsupported');
+  if (HEIC_TYPES.includes(imageType) && !CAN_DECODE_HEIC) return measureFile(uri, 'image/heic');
+
+  const jpegUri = await encodeJpeg(uri, options).catch((cause: unknown) => {
+    throw new DeviceError('file_corrupt', { cause });
+  });
+  return measureFile(jpegUri, 'image/jpeg');
+}
+
+export function createMediaService(): MediaService {
+  return { pickFiles, prepareFile, openUploadSource };
+}

@@ -1,0 +1,23 @@
+import type { UploadSource } from '@berthbook/client/upload-form';
+import { File, FileMode } from 'expo-file-system';
+import type { LocalFile } from './media-service';
+
+export async function readFileHead(uri: string, byteCount: number): Promise<Uint8Array> {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    return await handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
+
+export async function getFileSize(uri: string): Promise<number> {
+  return new File(uri).size;
+}
+
+export async function openUploadSource({
+  uri,
+  contentType,
+}: Pick<LocalFile, 'uri' | 'contentType'>): Promise<UploadSource> {
+  return { uri, name: 'upload', type: contentType };
+}

@@ -1,0 +1,22 @@
+import type { KeyValueStore } from '@/services/device-storage/device-storage';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
+export interface Settings {
+  theme: (typeof THEME_PREFERENCES)[number];
+}
+
+export type SettingsStore = StoreApi<Settings>;
+
+const STORAGE_KEY = 'settings';
+const DEFAULT_SETTINGS: Settings = { theme: 'system' };
+
+export async function loadSettingsStore(preferences: KeyValueStore): Promise<SettingsStore> {
+  const storedSettings = JSON.parse((await preferences.readValue(STORAGE_KEY)) ?? '{}') as Partial<Settings>;
+  const store = createStore<Settings>(() => ({ ...DEFAULT_SETTINGS, ...storedSettings }));
+  store.subscribe(
+    (settings) => void preferences.writeValue(STORAGE_KEY, JSON.stringify(settings)).catch(console.warn),
+  );
+  return store;
+}
