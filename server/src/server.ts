@@ -34,7 +34,9 @@ export async function startServer(settings: Settings, adapters: Adapters): Promi
   const services = createServices(settings.DATABASE_URL, adapters);
   const { database, fileStore } = services;
   const app = createApp(services);
-  const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, getRequestListener(app.fetch));
+  const handleRequest = getRequestListener(app.fetch);
+  const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS });
+  httpServer.on('request', (request, response) => void handleRequest(request, response));
   httpServer.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
 
   async function close(): Promise<void> {
