@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import { createDiskStorage } from '@berthbook/server/adapters/storage/disk-storage';
+import { startServer, type RunningServer } from '@berthbook/server/server';
+import type { Settings } from '@berthbook/server/settings';
+import getPort from 'get-port';
+import { pino } from 'pino';
+import { seedDatabase } from '../seed/seed-database';
+import { createDatabaseIfMissing } from './dev-database';
+import { readDevSettings } from './dev-settings';
+import { spawnExpo, stopExpo, waitUntilExpoResponds } from './expo-server';
+import { startGateway } from './gateway';
+import { LaunchError } from './launch-error';
+import { formatStartupMessage } from './startup-message';
+
+async function startApiServer(settings: Settings): Promise<RunningServer> {
+  await createDatabaseIfMissing(settings.DATABASE_URL);
+  return startServer(
+    { ...settings, HOST: '127.0.0.1', PORT: 0 },
+    { storage: createDiskStorage(settings.STORAGE_DIR), logger: pino({ level: 'warn' }) },
+  );
+}
+
+/** The listeners stay attached because Ctrl-C arrives twice: from the terminal and from npm. */
+function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
+/** Resolves after SIGINT or SIGTERM. Stops everything that it started, also when it rejects. */
+export async function runDevServers(): Promise<void> {
+  const settings = readDevSettings(process.env);
+  const cleanupStack: (() => unknown)[] = [];
+  try {
+    const apiServer = await startApiServer(settings);
+    cleanupStack.push(apiServer.close);
+    const shutdownSignal = waitForShutdownSignal();
+    await seedDatabase(apiServer);
+
+    const expoPort = await getPort();
+    const expoUrl = `http://localhost:${expoPort}`;
+    const gateway = await startGateway({
+      host: settings.HOST,
+      port: settings.PORT,
+      apiUrl: apiServer.url,
+      expoUrl,
+    });
+    cleanupStack.push(() => gateway.close().closeAllConnections());
+
+    const expoProcess = spawnExpo(expoPort);
+    cleanupStack.push(() => stopExpo(expoProcess));
+    const expoFailure = waitUntilExpoResponds(expoProcess, expoUrl).then(async () => {
+      console.log(formatStartupMessage(settings));
+      await once(expoProcess, 'exit');
+      throw new LaunchError("Expo's dev server exited. See its output above.");
+    });
+    await Promise.race([shutdownSignal, expoFailure]);
+  } finally {
+    for (const runCleanup of cleanupStack.toReversed()) await runCleanup();
+  }
+}

@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage, type Server } from 'node:http';
+import type { Socket } from 'node:net';
+import { createProxyServer } from 'httpxy';
+import { LaunchError } from './launch-error';
+
+const API_PATH_PATTERN = /^\/api([/?]|$)/;
+
+interface GatewayOptions {
+  host: string;
+  port: number;
+  apiUrl: string;
+  expoUrl: string;
+}
+
+/** Serves `apiUrl` and `expoUrl` from one origin, as the production server does. */
+export async function startGateway({ host, port, apiUrl, expoUrl }: GatewayOptions): Promise<Server> {
+  const proxy = createProxyServer();
+  const selectTarget = ({ url = '/' }: IncomingMessage): string =>
+    API_PATH_PATTERN.test(url) ? apiUrl : expoUrl;
+
+  const gateway = createServer((request, response) => {
+    const target = selectTarget(request);
+    proxy.web(request, response, { target }).catch((error: unknown) => {
+      if (response.headersSent) response.destroy();
+      else
+        response.writeHead(502, { 'Content-Type': 'text/plain' }).end(`Proxy to ${target} failed: ${error}`);
+    });
+  });
+  gateway.on('upgrade', (request, socket, head) => {
+    proxy
+      .ws(request, socket as Socket, { target: selectTarget(request) }, head)
+      .catch(() => socket.destroy());
+  });
+
+  try {
+    await once(gateway.listen(port, host), 'listening');
+    return gateway;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new LaunchError(
+      `Port ${port} is in use. Stop the process that listens on it, or set PORT to a free port.`,
+    );
+  }
+}

@@ -1,0 +1,82 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import getPort from 'get-port';
+import { createTestDatabase } from '../../server/test-support/test-database';
+
+const HOST = '127.0.0.1';
+const INFO_LOG_PREFIX = '{"level":30,';
+
+export interface ProductionServer {
+  url: string;
+  databaseUrl: string;
+  storageDirectory: string;
+  /** Replaces the process, keeping its port, database and storage directory. */
+  restart: () => Promise<void>;
+  close: () => Promise<void>;
+}
+
+function startServerProcess(settings: Record<string, string>): Promise<ChildProcess> {
+  const serverProcess = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+    cwd: new URL('../..', import.meta.url),
+    env: { ...process.env, ...settings, NODE_ENV: 'production' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  return new Promise((resolve, reject) => {
+    createInterface(serverProcess.stdout).on('line', (logLine) => {
+      if (logLine.includes('Server listening')) resolve(serverProcess);
+      if (!logLine.startsWith(INFO_LOG_PREFIX)) console.error(logLine);
+    });
+    serverProcess.once('error', reject);
+    serverProcess.once('exit', (exitCode) =>
+      reject(new Error(`The server exited with code ${exitCode} before listening`)),
+    );
+  });
+}
+
+async function stopServerProcess(serverProcess: ChildProcess): Promise<void> {
+  // A graceful shutdown would wait for the sockets that Chromium opens in advance.
+  const wasRunning = serverProcess.kill('SIGKILL');
+  if (wasRunning) await once(serverProcess, 'exit');
+}
+
+/** Runs the production entry point on a temporary database and storage directory. */
+export async function startProductionServer(): Promise<ProductionServer> {
+  const database = await createTestDatabase();
+  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'berthbook-storage-'));
+  const port = await getPort({ host: HOST });
+  const url = `http://${HOST}:${port}`;
+  const settings = {
+    DATABASE_URL: database.url,
+    STORAGE_DIR: storageDirectory,
+    PUBLIC_URL: url,
+    HOST,
+    PORT: String(port),
+  };
+
+  async function removeData(): Promise<void> {
+    await Promise.all([database.drop(), rm(storageDirectory, { recursive: true })]);
+  }
+
+  let serverProcess = await startServerProcess(settings).catch(async (error: unknown) => {
+    await removeData();
+    throw error;
+  });
+
+  return {
+    url,
+    databaseUrl: database.url,
+    storageDirectory,
+    async restart() {
+      await stopServerProcess(serverProcess);
+      serverProcess = await startServerProcess(settings);
+    },
+    async close() {
+      await stopServerProcess(serverProcess);
+      await removeData();
+    },
+  };
+}
