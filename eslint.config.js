@@ -59,13 +59,6 @@ export default defineConfig(
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: IMPORT_ZONES }],
     },
   },
-  // Hono's request listener is async and handles its own rejections.
-  {
-    files: ['server/src/server.ts'],
-    rules: {
-      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { arguments: false } }],
-    },
-  },
   // A `jest.mock` factory is hoisted above the imports, so it has to call `require`.
   {
     files: TEST_FILES,
