@@ -1,0 +1,89 @@
+import { createOfflineError } from '@berthbook/client/api-error';
+import type { Connection } from '@berthbook/client/http-client';
+import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
+import { ERROR_MESSAGES } from '@berthbook/domain/errors';
+import { LIMITS } from '@berthbook/domain/limits';
+import {
+  loginSchema,
+  registrationSchema,
+  type LoginRequest,
+  type RegistrationRequest,
+  type Session,
+  type User,
+} from '@berthbook/domain/schemas/auth';
+import { createApiError, parseRequest } from './api-errors';
+import type { BackendPlatform } from './backend-platform';
+import { guardCalls } from './guard-calls';
+import { createUserApi, type UserApi } from './user-api';
+
+const UNREGISTERED_USER_NAME = 'Sample Seafarer';
+
+interface Seafarer {
+  user: User;
+  api: UserApi;
+}
+
+interface MemoryBackend {
+  serverUrl: string;
+  createApi: (connection: Omit<Connection, 'serverUrl'>) => SeafarerApi;
+}
+
+/** Logs in any e-mail address with any password of the minimum length. Its state ends with the process. */
+export function createMemoryBackend(platform: BackendPlatform): MemoryBackend {
+  const seafarersByEmail = new Map<string, Seafarer>();
+  const seafarersByToken = new Map<string, Seafarer>();
+  // Supplies only the method names for a connection without a session: its guard rejects every call.
+  const anonymousApi = createUserApi('', '', platform);
+
+  function createSeafarer(email: string, fullName: string): Seafarer {
+    const user = {
+      id: platform.generateId(),
+      email,
+      createdAt: new Date().toISOString(),
+      deletionRequestedAt: null,
+    };
+    const seafarer = { user, api: createUserApi(user.id, fullName, platform) };
+    seafarersByEmail.set(email, seafarer);
+    return seafarer;
+  }
+
+  function startSession(seafarer: Seafarer): Session {
+    const token = platform.generateId();
+    seafarersByToken.set(token, seafarer);
+    return { token, user: seafarer.user };
+  }
+
+  async function registerUser(request: RegistrationRequest): Promise<Session> {
+    const { email, fullName } = parseRequest(registrationSchema, request);
+    if (seafarersByEmail.has(email)) {
+      throw createApiError(409, 'email_taken', { email: ERROR_MESSAGES.email_taken });
+    }
+    return startSession(createSeafarer(email, fullName));
+  }
+
+  async function logIn(request: LoginRequest): Promise<Session> {
+    const { email, password } = parseRequest(loginSchema, request);
+    if (password.length < LIMITS.passwordMinLength) throw createApiError(401, 'invalid_credentials');
+    return startSession(seafarersByEmail.get(email) ?? createSeafarer(email, UNREGISTERED_USER_NAME));
+  }
+
+  return {
+    serverUrl: '',
+
+    createApi({ token = '', signal, onUnauthorized }) {
+      function assertAuthorized(): void {
+        if (signal?.aborted) throw createOfflineError();
+        if (seafarersByToken.has(token)) return;
+        onUnauthorized?.();
+        throw createApiError(401, 'unauthorized');
+      }
+
+      async function logOut(): Promise<void> {
+        seafarersByToken.delete(token);
+      }
+
+      const userApi = seafarersByToken.get(token)?.api ?? anonymousApi;
+      return { registerUser, logIn, ...guardCalls({ ...userApi, logOut }, assertAuthorized) };
+    },
+  };
+}

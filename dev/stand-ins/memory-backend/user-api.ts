@@ -1,0 +1,77 @@
+import type { AuthApi } from '@berthbook/client/seafarer/auth-api';
+import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
+import { toIsoDate } from '@berthbook/domain/dates/iso-date';
+import { ERROR_MESSAGES } from '@berthbook/domain/errors';
+import { conflictsWithOpenAssignment } from '@berthbook/domain/rules/service-spans';
+import { assignmentFieldsSchema } from '@berthbook/domain/schemas/assignment';
+import type { Membership } from '@berthbook/domain/schemas/membership';
+import { createProfileUpdateSchema, type Profile } from '@berthbook/domain/schemas/profile';
+import { createApiError, parseRequest, rejectUnsupportedCall } from './api-errors';
+import type { BackendPlatform } from './backend-platform';
+import { createDocumentsApi } from './documents-api';
+import { applyUpdate, createRecordTable } from './record-table';
+
+export type UserApi = Omit<SeafarerApi, keyof AuthApi>;
+
+const DEFAULT_ACCOUNT = {
+  accountId: '00000000-0000-4000-8000-000000000001',
+  accountName: 'Berthbook Community',
+  isDefault: true,
+};
+const profileUpdateSchema = createProfileUpdateSchema(() => toIsoDate(new Date()));
+
+/** Holds one user's records and serves the calls that need a session. */
+export function createUserApi(userId: string, fullName: string, platform: BackendPlatform): UserApi {
+  const { generateId } = platform;
+  const createdAt = new Date().toISOString();
+  const membership: Membership = {
+    ...DEFAULT_ACCOUNT,
+    id: generateId(),
+    userId,
+    status: 'active',
+    joinedAt: createdAt,
+  };
+  let profile: Profile = {
+    userId,
+    fullName,
+    photoUrl: null,
+    dob: null,
+    nationality: null,
+    rank: null,
+    phone: null,
+    homePort: null,
+    languages: [],
+    summary: null,
+    nextOfKin: null,
+    updatedAt: createdAt,
+  };
+  const assignments = createRecordTable({
+    fieldsSchema: assignmentFieldsSchema,
+    serverFields: { userId },
+    generateId,
+    assertConstraints(assignment, storedAssignments) {
+      if (!conflictsWithOpenAssignment(assignment, storedAssignments)) return;
+      throw createApiError(409, 'open_assignment_exists', { signOff: ERROR_MESSAGES.open_assignment_exists });
+    },
+  });
+
+  return {
+    getProfile: async () => profile,
+    async updateProfile(request) {
+      const { updatedAt, ...fields } = parseRequest(profileUpdateSchema, request);
+      profile = applyUpdate(profile, fields, updatedAt);
+      return profile;
+    },
+    uploadPhoto: rejectUnsupportedCall,
+    deletePhoto: rejectUnsupportedCall,
+
+    ...createDocumentsApi(userId, platform),
+
+    listAssignments: assignments.listRecords,
+    createAssignment: assignments.createRecord,
+    updateAssignment: assignments.updateRecord,
+    deleteAssignment: assignments.deleteRecord,
+
+    listMemberships: async () => ({ items: [membership], nextCursor: null }),
+  };
+}
