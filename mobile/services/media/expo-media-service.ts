@@ -1,5 +1,5 @@
 import { LIMITS } from '@berthbook/domain/limits';
-import { filetypemime } from 'magic-bytes.js';
+import { filetypemime, register } from 'magic-bytes.js';
 import { DeviceError } from '../device-error';
 import { getFileSize, openUploadSource, readFileHead } from './file-access';
 import { pickFiles } from './file-picker';
@@ -9,6 +9,9 @@ import type { EncodeOptions, LocalFile, MediaService } from './media-service';
 const SIGNATURE_BYTE_COUNT = 64;
 const HEIC_TYPES = ['image/heic', 'image/heif'];
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', ...HEIC_TYPES];
+
+// The bytes of `ftypheix` at offset 4 mark a 10-bit (HDR) HEIC, for which the library has no signature.
+register('heif', ['0x66', '0x74', '0x79', '0x70', '0x68', '0x65', '0x69', '0x78'], { mime: 'image/heic' }, 4);
 
 async function measureFile(uri: string, contentType: LocalFile['contentType']): Promise<LocalFile> {
   const byteSize = await getFileSize(uri);

@@ -5,8 +5,15 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { DeviceError } from '../device-error';
+import { DeviceError, type DeviceErrorCode } from '../device-error';
 import type { MediaSource } from './media-service';
+
+const FAILURE_CODES: Record<MediaSource, DeviceErrorCode> = {
+  // Before Android 10, launching the camera also requests the storage permission and rejects without it.
+  camera: 'camera_denied',
+  gallery: 'image_required',
+  files: 'file_corrupt',
+};
 
 interface PickerResult {
   assets: { uri: string }[] | null;
@@ -38,6 +45,6 @@ export async function pickFiles(
     const { assets } = await launchPicker(source, allowsMultiple);
     return assets?.map(({ uri }) => uri) ?? [];
   } catch (cause) {
-    throw new DeviceError(source === 'files' ? 'file_corrupt' : 'image_required', { cause });
+    throw new DeviceError(FAILURE_CODES[source], { cause });
   }
 }
