@@ -4,15 +4,16 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 export default function RootLayout(): ReactElement {
-  const { session, isNewUser } = useSessionState();
+  const { session } = useSessionState();
   return (
     <AppShell>
       <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-        <Stack.Protected guard={session !== null} redirectTo="/login">
+        <Stack.Protected guard={session !== null} redirectTo="(auth)/login">
           <Stack.Screen name="(signed-in)" />
         </Stack.Protected>
-        <Stack.Protected guard={session === null} redirectTo={isNewUser ? '/profile/setup' : '/'}>
-          <Stack.Screen name="(auth)" />
+        <Stack.Protected guard={session === null} redirectTo="(signed-in)">
+          <Stack.Screen name="(auth)/login" />
+          <Stack.Screen name="(auth)/register" />
         </Stack.Protected>
       </Stack>
     </AppShell>

@@ -1,4 +1,4 @@
-:focus-visible {
+:focus-visible:not(input, textarea) {
   outline: 2px solid rgb(var(--color-link));
   outline-offset: -2px;
 }

@@ -6,7 +6,7 @@ export interface SessionManager {
   /** Non-null exactly while the session store holds a session. */
   getScope: () => SessionScope | null;
   restoreSession: () => Promise<void>;
-  startSession: (session: StoredSession, options: { isNewUser: boolean }) => Promise<void>;
+  startSession: (session: StoredSession) => Promise<void>;
   endSession: (reason: SignOutReason) => Promise<void>;
 }
 
@@ -16,12 +16,12 @@ export function createSessionManager(
   const { services, sessionStore, feedbackStore } = dependencies;
   let scope: SessionScope | null = null;
 
-  async function openScope(session: StoredSession, isNewUser: boolean): Promise<void> {
+  async function openScope(session: StoredSession): Promise<void> {
     const { openSessionScope } = await import('./session-scope');
     scope = await openSessionScope(dependencies, session, () => {
       if (scope?.session === session) void endSession('expired');
     });
-    sessionStore.setState({ session, isNewUser, signOutReason: null });
+    sessionStore.setState({ session, signOutReason: null });
     scope.startBackgroundTasks();
   }
 
@@ -41,7 +41,7 @@ export function createSessionManager(
       }
       await closeScope();
     } finally {
-      sessionStore.setState({ session: null, isNewUser: false, signOutReason: reason });
+      sessionStore.setState({ session: null, pendingHrefs: [], signOutReason: reason });
     }
   }
 
@@ -49,11 +49,11 @@ export function createSessionManager(
     getScope: () => scope,
     restoreSession: async () => {
       const session = await services.sessionStorage.loadSession();
-      if (session) await openScope(session, false);
+      if (session) await openScope(session);
     },
-    startSession: async (session, { isNewUser }) => {
+    startSession: async (session) => {
       await services.sessionStorage.saveSession(session);
-      await openScope(session, isNewUser);
+      await openScope(session);
     },
     endSession,
   };

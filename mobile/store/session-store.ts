@@ -1,12 +1,13 @@
 import type { StoredSession } from '@/services/session-storage/session-storage';
+import type { Href } from 'expo-router';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export type SignOutReason = 'requested' | 'expired';
 
 export interface SessionState {
   session: StoredSession | null;
-  /** True from registration until sign-out; it selects the first screen. */
-  isNewUser: boolean;
+  /** Screens to open, in order, once signed in. */
+  pendingHrefs: Href[];
   /** Why the last session ended, for the login screen to explain. */
   signOutReason: SignOutReason | null;
 }
@@ -14,5 +15,5 @@ export interface SessionState {
 export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(): SessionStore {
-  return createStore<SessionState>(() => ({ session: null, isNewUser: false, signOutReason: null }));
+  return createStore<SessionState>(() => ({ session: null, pendingHrefs: [], signOutReason: null }));
 }

@@ -23,7 +23,6 @@ export function InputBox({
     <View
       className={mergeClasses(
         'flex-row items-center border border-outline bg-card',
-        isFocused && 'border-link',
         isInvalid && 'border-danger',
       )}
     >
@@ -40,12 +39,13 @@ export function InputBox({
         }}
         // No line height: on iOS it pushes single-line text off centre.
         className={mergeClasses(
-          'min-h-12 min-w-0 flex-1 px-3 font-sans text-[16px] text-foreground',
+          'min-h-12 min-w-0 flex-1 px-3 font-sans text-[16px] text-foreground web:outline-none',
           inputProps.multiline && 'min-h-28 py-3',
           className,
         )}
       />
       {accessory}
+      {isFocused && <View className="pointer-events-none absolute inset-0 border-2 border-link" />}
     </View>
   );
 }

@@ -15,7 +15,7 @@ interface QueryGateProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-function Skeleton(): ReactElement {
+export function Skeleton(): ReactElement {
   const { t } = useTranslation();
   return (
     <View

@@ -20,13 +20,13 @@ export function useLoginForm(): SchemaForm<LoginValues, LoginValues> {
     initialValues: { email: '', password: '', isPersistent: !useIsSharedDevicePossible() },
     onSubmit: async ({ isPersistent, ...request }) => {
       const session = await services.backend.createApi({}).logIn(request);
-      await sessionManager.startSession({ ...session, isPersistent }, { isNewUser: false });
+      await sessionManager.startSession({ ...session, isPersistent });
     },
   });
 }
 
 export function useRegistrationForm(): SchemaForm<RegistrationValues, RegistrationValues> {
-  const { services, sessionManager } = useAppRuntime();
+  const { services, sessionManager, sessionStore } = useAppRuntime();
   return useSchemaForm({
     schema: registrationFormSchema,
     initialValues: {
@@ -38,7 +38,8 @@ export function useRegistrationForm(): SchemaForm<RegistrationValues, Registrati
     },
     onSubmit: async ({ isPersistent, ...request }) => {
       const session = await services.backend.createApi({}).registerUser(request);
-      await sessionManager.startSession({ ...session, isPersistent }, { isNewUser: true });
+      sessionStore.setState(({ pendingHrefs }) => ({ pendingHrefs: ['/profile/setup', ...pendingHrefs] }));
+      await sessionManager.startSession({ ...session, isPersistent });
     },
   });
 }
