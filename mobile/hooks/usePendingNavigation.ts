@@ -1,6 +1,6 @@
 import { useAppRuntime } from '@/lib/app-runtime';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 /** Opens the next pending screen whenever the calling screen has focus. True while one is pending. */
@@ -8,15 +8,15 @@ export function usePendingNavigation(): boolean {
   const { sessionStore } = useAppRuntime();
   const nextHref = useStore(sessionStore, ({ pendingHrefs }) => pendingHrefs[0]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!nextHref) return undefined;
-      router.push(nextHref);
-      return () =>
-        sessionStore.setState(({ pendingHrefs }) => ({
-          pendingHrefs: pendingHrefs.filter((href) => href !== nextHref),
-        }));
-    }, [nextHref, sessionStore]),
-  );
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isFocused || !nextHref) return undefined;
+    router.push(nextHref);
+    return () =>
+      sessionStore.setState(({ pendingHrefs }) => ({
+        pendingHrefs: pendingHrefs.filter((href) => href !== nextHref),
+      }));
+  }, [isFocused, nextHref, sessionStore]);
   return nextHref !== undefined;
 }
