@@ -49,6 +49,18 @@ describe('assignmentFieldsSchema', () => {
     expect(errors).toEqual({ [field]: ERROR_MESSAGES[errorCode] });
   });
 
+  it('reports the date order together with an invalid quantity', () => {
+    const input = { ...REQUIRED_FIELDS, signOff: '2027-01-09', grossTonnage: 'abc' };
+    expect(getFieldErrors(assignmentFieldsSchema, input)).toEqual({
+      signOff: ERROR_MESSAGES.sign_off_before_sign_on,
+      grossTonnage: ERROR_MESSAGES.invalid_quantity,
+    });
+  });
+
+  it.each([null, 'text', {}, { signOn: 5, signOff: [] }])('rejects %j without throwing', (input) => {
+    expect(assignmentFieldsSchema.safeParse(input).success).toBe(false);
+  });
+
   it('clears plannedSignOff when signOff is set', () => {
     const input = { ...REQUIRED_FIELDS, signOff: '2027-05-01', plannedSignOff: '2027-06-01' };
     expect(assignmentFieldsSchema.parse(input).plannedSignOff).toBeNull();

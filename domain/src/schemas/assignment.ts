@@ -14,6 +14,7 @@ import {
   optionalLineField,
   optionalQuantityField,
   requiredLineField,
+  requireValidFields,
   timestampField,
 } from './fields';
 
@@ -56,12 +57,14 @@ export const assignmentFieldsSchema = z
     enginePowerKw: assignmentShape.enginePowerKw.default(null),
   })
   .refine(({ signOn, signOff }) => areDatesOrdered(signOn, signOff), {
+    when: requireValidFields('signOn', 'signOff'),
     path: ['signOff'],
     error: ERROR_MESSAGES.sign_off_before_sign_on,
   })
   .refine(
     ({ signOn, signOff, plannedSignOff }) => signOff !== null || areDatesOrdered(signOn, plannedSignOff),
     {
+      when: requireValidFields('signOn', 'signOff', 'plannedSignOff'),
       path: ['plannedSignOff'],
       error: ERROR_MESSAGES.sign_off_before_sign_on,
     },

@@ -36,3 +36,18 @@ describe('documentFieldsSchema', () => {
 it('documentUpdateSchema applies no defaults to omitted fields', () => {
   expect(documentUpdateSchema.parse({ title: 'Visa' })).toStrictEqual({ title: 'Visa' });
 });
+
+it('reports the date order together with an invalid alertLeadDays', () => {
+  const input = {
+    category: 'travel',
+    type: 'Passport',
+    title: 'Passport',
+    issueDate: '2027-01-10',
+    expiryDate: '2027-01-09',
+    alertLeadDays: '',
+  };
+  expect(getFieldErrors(documentFieldsSchema, input)).toEqual({
+    expiryDate: ERROR_MESSAGES.expiry_before_issue,
+    alertLeadDays: ERROR_MESSAGES.invalid_alert_lead,
+  });
+});

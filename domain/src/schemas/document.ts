@@ -10,6 +10,7 @@ import {
   optionalDateField,
   optionalLineField,
   requiredLineField,
+  requireValidFields,
   timestampField,
   allowNullAsEmpty,
 } from './fields';
@@ -38,6 +39,7 @@ export const documentFieldsSchema = z
     alertLeadDays: documentShape.alertLeadDays.default(DEFAULT_ALERT_LEAD_DAYS),
   })
   .refine(({ issueDate, expiryDate }) => areDatesOrdered(issueDate, expiryDate), {
+    when: requireValidFields('issueDate', 'expiryDate'),
     path: ['expiryDate'],
     error: ERROR_MESSAGES.expiry_before_issue,
   });

@@ -77,3 +77,9 @@ export function areDatesOrdered(start: string | null, end: string | null): boole
   if (start === null || end === null || !isIsoDate(start) || !isIsoDate(end)) return true;
   return start <= end;
 }
+
+/** A `when` condition for an object refinement. By default, a type error in any field skips the refinement. */
+export function requireValidFields(...fieldNames: PropertyKey[]): (payload: z.core.ParsePayload) => boolean {
+  return ({ issues }) =>
+    issues.every(({ path: [fieldName] = [] }) => fieldName !== undefined && !fieldNames.includes(fieldName));
+}

@@ -45,3 +45,10 @@ describe('profile update', () => {
     expect(getFieldErrors(schema, input)).toEqual({ [fieldPath]: ERROR_MESSAGES[errorCode] });
   });
 });
+
+it('reports a future dob together with an invalid phone', () => {
+  expect(getFieldErrors(schema, { dob: '2027-01-11', phone: '0917' })).toEqual({
+    dob: ERROR_MESSAGES.birth_date_in_future,
+    phone: ERROR_MESSAGES.invalid_phone,
+  });
+});

@@ -9,6 +9,7 @@ import {
   dateField,
   optionalLineField,
   requiredLineField,
+  requireValidFields,
   timestampField,
 } from './fields';
 
@@ -66,6 +67,7 @@ export type ProfileUpdate = z.output<typeof profileUpdateSchema>;
 /** `getToday` is called on each parse, because the server keeps one schema for its lifetime. */
 export function createProfileUpdateSchema(getToday: () => IsoDate): typeof profileUpdateSchema {
   return profileUpdateSchema.refine(({ dob }) => !dob || dob <= getToday(), {
+    when: requireValidFields('dob'),
     path: ['dob'],
     error: ERROR_MESSAGES.birth_date_in_future,
   });
