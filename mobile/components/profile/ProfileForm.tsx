@@ -21,8 +21,13 @@ export function ProfileForm({ profile, introduction, navigateAfterSave }: Profil
   const { t } = useTranslation();
   const { form, submission, photo } = useProfileForm(profile, navigateAfterSave);
   const { control } = form;
+  // Saving while a picked photo is still being encoded would leave the photo out.
+  const isSubmitting = submission.isSubmitting || photo.pickAction.isRunning;
   return (
-    <FormPage submission={submission} header={<ProfileHeader profile={profile} photo={photo} />}>
+    <FormPage
+      submission={{ ...submission, isSubmitting }}
+      header={<ProfileHeader profile={profile} photo={photo} />}
+    >
       {introduction}
       <FormSection title={t('profile.personalSection')}>
         <TextField
