@@ -88,3 +88,12 @@ for (const [choice, expectedPort] of [
     await expect(getField(page, 'Home port')).toHaveValue(expectedPort);
   });
 }
+
+test('a long unbroken name stays inside a 320 px viewport', async ({ page }) => {
+  const fullName = 'Specimen'.repeat(5);
+  await page.setViewportSize({ width: 320, height: 700 });
+  await fillFields(page, { 'Full name': fullName });
+  await getControl(page, 'Save').click();
+  await getText(page, fullName).scrollIntoViewIfNeeded();
+  await expect(getText(page, fullName)).toBeInViewport({ ratio: 1 });
+});

@@ -29,7 +29,7 @@ export function InputBox({
       <TextInput
         aria-label={label}
         aria-invalid={isInvalid}
-        placeholderTextColor={usePalette().outline}
+        placeholderTextColor={usePalette().muted}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         {...inputProps}
         onFocus={() => setIsFocused(true)}

@@ -14,7 +14,8 @@ export function Text({ variant = 'body', headingLevel, className, ...textProps }
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
       {...textProps}
-      className={mergeClasses('font-sans text-foreground', TEXT_VARIANTS[variant], className)}
+      // Unlike Yoga, CSS lets a flex item grow to its longest word instead of breaking it.
+      className={mergeClasses('font-sans text-foreground web:max-w-full', TEXT_VARIANTS[variant], className)}
     />
   );
 }
