@@ -1,5 +1,5 @@
 import { getEarlierDate, getLaterDate, shiftByDays, type IsoDate } from '../dates/iso-date';
-import { compareStrings } from '../text';
+import { compareStrings, toSearchKey } from '../text';
 
 export interface ServicePeriod {
   id: string;
@@ -96,4 +96,12 @@ export function conflictsWithOpenAssignment(
 
 export function isOnBoard({ signOn, signOff }: ServicePeriod, date: IsoDate): boolean {
   return signOn <= date && (signOff === null || date <= signOff);
+}
+
+type VesselPeriod = ServicePeriod & { vesselName: string };
+
+/** True when one assignment ends on the day that the other starts on the same vessel. */
+export function isPromotionOnBoard(first: VesselPeriod, second: VesselPeriod): boolean {
+  const isSameVessel = toSearchKey(first.vesselName) === toSearchKey(second.vesselName);
+  return isSameVessel && (first.signOff === second.signOn || second.signOff === first.signOn);
 }

@@ -1,7 +1,11 @@
 import { SeaDaysCard } from '@/components/sea-time/SeaDaysCard';
 import { RecordList } from '@/components/ui/RecordList';
 import { useToday } from '@/hooks/useToday';
-import { findOverlappingAssignments, sortNewestFirst } from '@berthbook/domain/rules/service-spans';
+import {
+  findOverlappingAssignments,
+  isPromotionOnBoard,
+  sortNewestFirst,
+} from '@berthbook/domain/rules/service-spans';
 import type { Assignment } from '@berthbook/domain/schemas/assignment';
 import { useMemo, type ReactElement } from 'react';
 import { AssignmentRow } from './AssignmentRow';
@@ -24,7 +28,9 @@ export function AssignmentTimeline({ assignments, onRefresh }: AssignmentTimelin
       renderItem={(assignment, index) => (
         <AssignmentRow
           assignment={assignment}
-          overlappingAssignments={findOverlappingAssignments(assignment, assignments, today)}
+          overlappingAssignments={findOverlappingAssignments(assignment, assignments, today).filter(
+            (other) => !isPromotionOnBoard(assignment, other),
+          )}
           today={today}
           isLast={index === assignments.length - 1}
         />

@@ -1,7 +1,9 @@
+import { useScrollToView } from '@/components/ui/ScrollPage';
 import type { Catalogue } from '@berthbook/domain/catalogues/catalogue';
-import type { ReactElement } from 'react';
+import { useImperativeHandle, useRef, type ComponentRef, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CatalogueSelect } from './CatalogueSelect';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -24,10 +26,20 @@ export function PickerField<Values extends FieldValues, Output>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
+  const scrollToView = useScrollToView();
+  const selectRef = useRef<ComponentRef<typeof View>>(null);
+
+  useImperativeHandle(ref, () => ({
+    focus: () => {
+      if (!selectRef.current) return;
+      selectRef.current.focus();
+      scrollToView?.(selectRef.current);
+    },
+  }));
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error}>
       <CatalogueSelect
-        ref={ref}
+        ref={selectRef}
         label={label}
         placeholder={t('form.choose')}
         catalogue={catalogue}

@@ -14,7 +14,7 @@ import {
   type AssignmentFields,
   type AssignmentFormValues,
 } from '@berthbook/domain/schemas/assignment';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAssignments } from './useAssignments';
@@ -54,15 +54,18 @@ export function useAssignmentForm(assignment: Assignment | undefined): Assignmen
   const today = useToday();
   const assignments = useAssignments().data ?? [];
   const [id] = useState(() => assignment?.id ?? device.generateId());
+  const hasAttemptedCreateRef = useRef(false);
 
   async function createAssignment(fields: AssignmentFields): Promise<Assignment> {
-    try {
-      return await api.createAssignment({ ...fields, id });
-    } catch (error) {
-      // An earlier attempt created the record but its response was lost, and the fields have changed since.
-      if (hasErrorCode(error, 'id_conflict')) return api.updateAssignment(id, fields);
-      throw error;
-    }
+    const isRetry = hasAttemptedCreateRef.current;
+    hasAttemptedCreateRef.current = true;
+    if (!isRetry) return api.createAssignment({ ...fields, id });
+
+    // An earlier attempt may have stored other fields and lost its response, so a retry ends with an update.
+    await api.createAssignment({ ...fields, id }).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'id_conflict')) throw error;
+    });
+    return api.updateAssignment(id, fields);
   }
 
   const recordForm = useRecordForm({
