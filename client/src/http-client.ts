@@ -1,4 +1,5 @@
 import type { ErrorBody } from '@berthbook/domain/errors';
+import type { ListPage } from '@berthbook/domain/schemas/http';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { ApiError, createOfflineError } from './api-error';
 
@@ -26,9 +27,13 @@ interface RequestOptions extends TransferOptions {
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
+export type VersionedList<Item> = ListPage<Item> & { etag?: string };
+
 export interface HttpClient {
   /** `path` is relative to `/api`. Rejects with an `ApiError`. */
   requestJson: <Result>(method: Method, path: string, options?: RequestOptions) => Promise<Result>;
+  /** A conditional GET: resolves with `previousList` itself while its `etag` is current. */
+  requestList: <Item>(path: string, previousList?: VersionedList<Item>) => Promise<VersionedList<Item>>;
   /** `url` is relative to the server's root, as in a record's `imageUrl`. Rejects with an `ApiError`. */
   requestFile: (method: Method, url: string, options?: RequestOptions) => Promise<DownloadedFile>;
 }
@@ -106,6 +111,16 @@ export function createHttpClient(connection: Connection): HttpClient {
       );
       if (status >= 400) throwApiError(status, data);
       return (status === 204 ? undefined : parseJsonBody(data)) as Result;
+    },
+
+    async requestList<Item>(path: string, previousList?: VersionedList<Item>): Promise<VersionedList<Item>> {
+      const { status, data, headers } = await sendRequest<string>(
+        { url: `/api${path}`, responseType: 'text', headers: { 'If-None-Match': previousList?.etag } },
+        {},
+      );
+      if (status === 304 && previousList) return previousList;
+      if (status >= 400) throwApiError(status, data);
+      return { ...(parseJsonBody(data) as ListPage<Item>), etag: headers.etag as string | undefined };
     },
 
     async requestFile(method, url, options = {}) {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { createSeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
 import { ERROR_MESSAGES } from '@berthbook/domain/errors';
@@ -21,6 +21,9 @@ const memoryBackend = createMemoryBackend({
   readLocalFile: (uri) => readFile(new URL(uri)),
 });
 const file = new Blob([await createImage().toBuffer()], { type: 'image/jpeg' });
+const sha256 = createHash('sha256')
+  .update(Buffer.from(await file.arrayBuffer()))
+  .digest('hex');
 
 function buildApiError(status, code, fields = {}) {
   return { name: 'ApiError', status, code, message: ERROR_MESSAGES[code], fields };
@@ -181,7 +184,11 @@ describe.each([
     async function setUpDocument() {
       const api = await registerSeafarer();
       const { id: documentId } = await api.createDocument(buildDocument());
-      return { api, uploadPage: (overrides = {}) => api.uploadPage({ documentId, file, ...overrides }) };
+      return {
+        api,
+        documentId,
+        uploadPage: (overrides = {}) => api.uploadPage({ documentId, file, ...overrides }),
+      };
     }
 
     test('serves an uploaded image at imageUrl', async () => {
@@ -197,21 +204,119 @@ describe.each([
       expect((await uploadPage()).pages).toEqual([expect.not.objectContaining({ url: replacedUrl })]);
     });
 
-    test('appends a replayed pageId once', async () => {
-      const { uploadPage } = await setUpDocument();
-      const pageId = randomUUID();
-      await uploadPage();
-      await uploadPage({ pageId });
-      expect((await uploadPage({ pageId })).pages).toMatchObject([{}, { id: pageId }]);
+    async function setUpPages(pageCount) {
+      const { api, documentId, uploadPage } = await setUpDocument();
+      for (let index = 0; index < pageCount; index++) await uploadPage({ pageId: randomUUID() });
+      const [{ pages }] = (await api.listDocuments()).items;
+      return { api, documentId, pages };
+    }
+
+    test('moves imageUrl to the next page when the first is deleted', async () => {
+      const { api, documentId, pages } = await setUpPages(2);
+      expect(await api.deletePage(documentId, pages[0].id)).toMatchObject({
+        imageUrl: pages[1].url,
+        pages: [pages[1]],
+      });
     });
 
-    test('rejects a file over the size limit', async () => {
-      const { uploadPage } = await setUpDocument();
-      const oversizedFile = new Blob([new Uint8Array(LIMITS.fileBytes + 1)]);
-      await expect(uploadPage({ file: oversizedFile })).rejects.toMatchObject(
-        buildApiError(413, 'file_too_large'),
-      );
+    test("stops serving a deleted page's file", async () => {
+      const { api, documentId, pages } = await setUpPages(1);
+      await api.deletePage(documentId, pages[0].id);
+      await expect(api.downloadFile(pages[0].url)).rejects.toMatchObject(buildApiError(404, 'not_found'));
     });
+
+    test('orders listed pages first and ignores unknown ids', async () => {
+      const { api, documentId, pages } = await setUpPages(3);
+      expect(await api.orderPages(documentId, [randomUUID(), pages[2].id])).toMatchObject({
+        imageUrl: pages[2].url,
+        pages: [pages[2], pages[0], pages[1]],
+      });
+    });
+
+    describe.each([
+      ['deletePage', randomUUID()],
+      ['orderPages', []],
+    ])('%s', (methodName, argument) => {
+      test('answers 410 for a deleted document', async () => {
+        const { api, documentId } = await setUpDocument();
+        await api.deleteDocument(documentId);
+        await expect(api[methodName](documentId, argument)).rejects.toMatchObject(
+          buildApiError(410, 'record_deleted'),
+        );
+      });
+
+      test("answers 404 for another user's document", async () => {
+        const { documentId } = await setUpDocument();
+        const otherApi = await registerSeafarer();
+        await expect(otherApi[methodName](documentId, argument)).rejects.toMatchObject(
+          buildApiError(404, 'not_found'),
+        );
+      });
+    });
+
+    describe.each(['uploadPage', 'resumePageUpload'])('%s', (methodName) => {
+      function sendPage(api, documentId, pageId = randomUUID(), pageFile = file) {
+        return api[methodName]({ documentId, pageId, file: pageFile, byteSize: pageFile.size, sha256 });
+      }
+
+      test('appends a replayed pageId once', async () => {
+        const { api, documentId } = await setUpPages(1);
+        const pageId = randomUUID();
+        await sendPage(api, documentId, pageId);
+        expect((await sendPage(api, documentId, pageId)).pages).toMatchObject([{}, { id: pageId }]);
+      });
+
+      test('discards a page that was deleted before it arrived', async () => {
+        const { api, documentId } = await setUpDocument();
+        const pageId = randomUUID();
+        await api.deletePage(documentId, pageId);
+        expect((await sendPage(api, documentId, pageId)).pages).toEqual([]);
+      });
+
+      test('answers 410 for a deleted document', async () => {
+        const { api, documentId } = await setUpDocument();
+        await api.deleteDocument(documentId);
+        await expect(sendPage(api, documentId)).rejects.toMatchObject(buildApiError(410, 'record_deleted'));
+      });
+
+      test("answers 404 for another user's document", async () => {
+        const { documentId } = await setUpDocument();
+        await expect(sendPage(await registerSeafarer(), documentId)).rejects.toMatchObject(
+          buildApiError(404, 'not_found'),
+        );
+      });
+
+      test('rejects a page over the page limit', async () => {
+        const { api, documentId } = await setUpPages(LIMITS.pagesPerDocument);
+        await expect(sendPage(api, documentId)).rejects.toMatchObject(buildApiError(409, 'page_limit'));
+      });
+
+      test('rejects a file over the size limit', async () => {
+        const { api, documentId } = await setUpDocument();
+        const oversizedFile = new Blob([new Uint8Array(LIMITS.fileBytes + 1)]);
+        await expect(sendPage(api, documentId, randomUUID(), oversizedFile)).rejects.toMatchObject(
+          buildApiError(413, 'file_too_large'),
+        );
+      });
+    });
+  });
+});
+
+describe('only the real server', () => {
+  test.each(['listDocuments', 'listAssignments', 'listMemberships'])(
+    '%s returns the previous list when nothing changed',
+    async (methodName) => {
+      const api = httpBackend.createApi(await server.registerSeafarer());
+      const previousList = await api[methodName]();
+      expect(await api[methodName](previousList)).toBe(previousList);
+    },
+  );
+
+  test('returns the current list when the previous list is stale', async () => {
+    const api = httpBackend.createApi(await server.registerSeafarer());
+    const previousList = await api.listDocuments();
+    const document = await api.createDocument(buildDocument());
+    expect((await api.listDocuments(previousList)).items).toEqual([document]);
   });
 });
 

@@ -7,6 +7,7 @@ export const LIMITS = {
   jsonBodyBytes: MEBIBYTE,
   documentsPerSeafarer: 500,
   pagesPerDocument: 40,
+  unfinishedUploadsPerSeafarer: 50,
   assignmentsPerSeafarer: 1000,
   storageBytesPerSeafarer: 2 * GIBIBYTE,
   passwordMinLength: 8,

@@ -1,13 +1,12 @@
-import type { ListPage } from '@berthbook/domain/schemas/http';
 import type { Membership } from '@berthbook/domain/schemas/membership';
-import type { HttpClient } from '../http-client';
+import type { HttpClient, VersionedList } from '../http-client';
 
 export interface HiringApi {
-  listMemberships: () => Promise<ListPage<Membership>>;
+  listMemberships: (previousList?: VersionedList<Membership>) => Promise<VersionedList<Membership>>;
 }
 
-export function createHiringApi({ requestJson }: HttpClient): HiringApi {
+export function createHiringApi({ requestList }: HttpClient): HiringApi {
   return {
-    listMemberships: () => requestJson('GET', '/memberships'),
+    listMemberships: (previousList) => requestList('/memberships', previousList),
   };
 }

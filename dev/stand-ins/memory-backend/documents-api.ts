@@ -1,7 +1,8 @@
 import type { DownloadedFile } from '@berthbook/client/http-client';
-import type { RecordsApi } from '@berthbook/client/seafarer/records-api';
+import type { PageUpload, RecordsApi } from '@berthbook/client/seafarer/records-api';
 import type { UploadSource } from '@berthbook/client/upload-form';
 import { LIMITS } from '@berthbook/domain/limits';
+import { applyPageOrder } from '@berthbook/domain/rules/page-order';
 import {
   documentFieldsSchema,
   type DocumentRecord,
@@ -13,8 +14,17 @@ import { createRecordTable } from './record-table';
 
 type DocumentsApi = Pick<
   RecordsApi,
-  'listDocuments' | 'createDocument' | 'updateDocument' | 'deleteDocument' | 'uploadPage' | 'downloadFile'
+  | 'listDocuments'
+  | 'createDocument'
+  | 'updateDocument'
+  | 'deleteDocument'
+  | 'uploadPage'
+  | 'resumePageUpload'
+  | 'deletePage'
+  | 'orderPages'
+  | 'downloadFile'
 >;
+type UploadedFile = DownloadedFile & Pick<StoredFile, 'contentType'>;
 
 export function createDocumentsApi(
   userId: string,
@@ -27,15 +37,38 @@ export function createDocumentsApi(
   };
   const documents = createRecordTable({ fieldsSchema: documentFieldsSchema, serverFields, generateId });
   const filesByUrl = new Map<string, DownloadedFile>();
+  const deletedPageIds = new Set<string>();
 
-  /** Stores the bytes without decoding them, so a file is its own thumbnail. */
-  async function storeFile(id: string, file: UploadSource): Promise<StoredFile> {
+  async function readUpload(file: UploadSource): Promise<UploadedFile> {
     const bytes = 'uri' in file ? await readLocalFile(file.uri) : new Uint8Array(await file.arrayBuffer());
     if (bytes.length > LIMITS.fileBytes) throw createApiError(413, 'file_too_large');
-    const url = `/api/files/${id}`;
-    const contentType = file.type === 'application/pdf' ? file.type : 'image/jpeg';
-    if (!filesByUrl.has(url)) filesByUrl.set(url, { bytes, contentType });
-    return { id, url, thumbnailUrl: url, contentType, byteSize: bytes.length };
+    return { bytes, contentType: file.type === 'application/pdf' ? file.type : 'image/jpeg' };
+  }
+
+  /** Stores the bytes without decoding them, so a file is its own thumbnail. */
+  function storeFile(pageId: string, file: UploadedFile): StoredFile {
+    const url = `/api/files/${generateId()}`;
+    filesByUrl.set(url, file);
+    return { id: pageId, url, thumbnailUrl: url, contentType: file.contentType, byteSize: file.bytes.length };
+  }
+
+  /** A page of `document` that `pages` omits is deleted permanently. */
+  function replacePages(document: DocumentRecord, pages: StoredFile[]): DocumentRecord {
+    for (const { id, url } of document.pages.filter((page) => !pages.includes(page))) {
+      deletedPageIds.add(id);
+      filesByUrl.delete(url);
+    }
+    return documents.storeRecord({ ...document, pages, imageUrl: pages[0]?.url ?? null });
+  }
+
+  async function uploadPage({ documentId, pageId, file }: PageUpload): Promise<DocumentRecord> {
+    const uploadedFile = await readUpload(file);
+    const document = documents.getRecord(documentId);
+    const { pages } = document;
+    if (!pageId) return replacePages(document, [storeFile(generateId(), uploadedFile), ...pages.slice(1)]);
+    if (deletedPageIds.has(pageId) || pages.some(({ id }) => id === pageId)) return document;
+    if (pages.length >= LIMITS.pagesPerDocument) throw createApiError(409, 'page_limit');
+    return replacePages(document, [...pages, storeFile(pageId, uploadedFile)]);
   }
 
   return {
@@ -43,13 +76,20 @@ export function createDocumentsApi(
     createDocument: documents.createRecord,
     updateDocument: documents.updateRecord,
     deleteDocument: documents.deleteRecord,
+    uploadPage,
+    // An in-process transfer cannot be interrupted or corrupted, so `sha256` is not checked.
+    resumePageUpload: uploadPage,
 
-    async uploadPage({ documentId, pageId, file }) {
-      const page = await storeFile(pageId ?? generateId(), file);
+    async deletePage(documentId, pageId) {
       const document = documents.getRecord(documentId);
-      if (document.pages.some(({ id }) => id === pageId)) return document;
-      const pages = pageId ? [...document.pages, page] : [page, ...document.pages.slice(1)];
-      return documents.storeRecord({ ...document, pages, imageUrl: pages[0]?.url ?? null });
+      const remainingPages = document.pages.filter(({ id }) => id !== pageId);
+      deletedPageIds.add(pageId);
+      return replacePages(document, remainingPages);
+    },
+
+    async orderPages(documentId, pageIds) {
+      const document = documents.getRecord(documentId);
+      return replacePages(document, applyPageOrder(document.pages, pageIds));
     },
 
     async downloadFile(url) {

@@ -52,6 +52,8 @@ export type DocumentCreate = z.output<typeof documentCreateSchema>;
 export const documentUpdateSchema = z.object({ ...documentShape, updatedAt: timestampField }).partial();
 export type DocumentUpdate = z.output<typeof documentUpdateSchema>;
 
+export const pageOrderSchema = z.object({ pageIds: z.array(idField) });
+
 export const storedFileSchema = z.object({
   id: z.uuid(),
   url: z.string(),

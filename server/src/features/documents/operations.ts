@@ -16,7 +16,7 @@ import {
 import { withUserLock } from '../../core/records/user-lock';
 import type { Services } from '../../core/services';
 import { documents } from '../../db/schema';
-import { attachPage, listPages } from './pages';
+import { attachPage, detachPage, listPages, updatePagePositions } from './pages';
 
 const DOCUMENT_KIND: RecordKind<typeof documents> = {
   table: documents,
@@ -34,6 +34,8 @@ interface DocumentOperations {
   deleteDocument: (key: RecordKey) => Promise<void>;
   /** The caller deletes the file at `filePath` afterwards. */
   storePage: (key: RecordKey, filePath: string, pageId?: string) => Promise<DocumentRecord>;
+  deletePage: (key: RecordKey, pageId: string) => Promise<DocumentRecord>;
+  orderPages: (key: RecordKey, pageIds: string[]) => Promise<DocumentRecord>;
 }
 
 export function createDocumentOperations({
@@ -73,6 +75,19 @@ export function createDocumentOperations({
     async storePage(key, filePath, pageId) {
       const file = { ownerUserId: key.userId, filePath, ...PAGE_CONVERSION };
       await fileStore.storeFile(file, (transaction, fileId) => attachPage(transaction, key, fileId, pageId));
+      return getDocument(key);
+    },
+
+    async deletePage(key, pageId) {
+      await withUserLock(database, key.userId, (transaction) => detachPage(transaction, key, pageId));
+      await fileStore.purgeFiles();
+      return getDocument(key);
+    },
+
+    async orderPages(key, pageIds) {
+      await withUserLock(database, key.userId, (transaction) =>
+        updatePagePositions(transaction, key, pageIds),
+      );
       return getDocument(key);
     },
   };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@berthbook/domain/limits';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { applyPageOrder } from '@berthbook/domain/rules/page-order';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { ApiError } from '../../core/api-error';
 import { releaseFiles } from '../../core/files/file-store';
 import {
@@ -27,6 +28,32 @@ async function deletePage(transaction: Transaction, userId: string, page: Page):
   await transaction.delete(documentPages).where(eq(documentPages.fileId, page.fileId));
   await insertTombstone(transaction, { userId, id: page.id });
   await releaseFiles(transaction, [page.fileId]);
+}
+
+/** A page that has not arrived gets a tombstone too, so its delayed upload is discarded. */
+export async function detachPage(
+  transaction: Transaction,
+  documentKey: RecordKey,
+  pageId: string,
+): Promise<void> {
+  const { userId } = await requireRecord(transaction, documents, documentKey);
+  const page = (await listPages(transaction, documentKey)).find(({ id }) => id === pageId);
+  if (page) await deletePage(transaction, userId, page);
+  else await insertTombstone(transaction, { userId, id: pageId });
+}
+
+export async function updatePagePositions(
+  transaction: Transaction,
+  documentKey: RecordKey,
+  pageIds: string[],
+): Promise<void> {
+  await requireRecord(transaction, documents, documentKey);
+  const orderedPages = applyPageOrder(await listPages(transaction, documentKey), pageIds);
+  const orderedIds = sql.param(orderedPages.map(({ id }) => id));
+  await transaction
+    .update(documentPages)
+    .set({ position: sql`array_position(${orderedIds}::uuid[], ${documentPages.id}) - 1` })
+    .where(eq(documentPages.documentId, documentKey.id));
 }
 
 /** Appends a page under `pageId`, or replaces the first page without one. Returns false for a replay. */

@@ -2,6 +2,7 @@ import {
   documentCreateSchema,
   documentSchema,
   documentUpdateSchema,
+  pageOrderSchema,
 } from '@berthbook/domain/schemas/document';
 import { idField } from '@berthbook/domain/schemas/fields';
 import { createListSchema } from '@berthbook/domain/schemas/http';
@@ -71,6 +72,24 @@ const uploadPageRoute = createRoute({
   responses: describeResponses(200, documentSchema),
 });
 
+const deletePageRoute = createRoute({
+  ...SEAFARER_ONLY,
+  method: 'delete',
+  path: '/documents/{id}/pages/{pageId}',
+  description: 'Also succeeds for a page that has not arrived, which is then discarded when it does.',
+  request: { params: idParamsSchema.extend({ pageId: idField }) },
+  responses: describeResponses(200, documentSchema),
+});
+
+const orderPagesRoute = createRoute({
+  ...SEAFARER_ONLY,
+  method: 'put',
+  path: '/documents/{id}/page-order',
+  description: 'Unknown ids are ignored, and unlisted pages go last.',
+  request: { params: idParamsSchema, body: describeBody(pageOrderSchema) },
+  responses: describeResponses(200, documentSchema),
+});
+
 export function createDocumentRoutes(services: Services): Router {
   const routes = createRouter();
   const operations = createDocumentOperations(services);
@@ -106,6 +125,16 @@ export function createDocumentRoutes(services: Services): Router {
       operations.storePage(key, filePath, parseInput(pageFieldsSchema, fields).pageId),
     );
     return c.json(document, 200);
+  });
+
+  routes.openapi(deletePageRoute, async (c) => {
+    const { id, pageId } = c.req.valid('param');
+    return c.json(await operations.deletePage({ userId: c.var.seafarer.id, id }, pageId), 200);
+  });
+
+  routes.openapi(orderPagesRoute, async (c) => {
+    const key = { userId: c.var.seafarer.id, id: c.req.valid('param').id };
+    return c.json(await operations.orderPages(key, c.req.valid('json').pageIds), 200);
   });
 
   return routes;
