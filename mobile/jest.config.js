@@ -18,7 +18,7 @@ function createProject(platform) {
       ],
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
+      pattern.replace('(?!(', '(?!(@shopify/flash-list|react-native-zoom-toolkit|'),
     ),
     moduleNameMapper: { '^lucide-react-native/icons/(.*)$': `${LUCIDE_DIRECTORY}/icons/$1.js` },
   };

@@ -8,6 +8,8 @@ const CHROMIUM_ARGUMENTS = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',
+  // A synthetic camera. A test still has to call `context.grantPermissions(['camera'])`.
+  '--use-fake-device-for-media-stream',
 ];
 
 export function getChromiumLaunchOptions(): LaunchOptions {

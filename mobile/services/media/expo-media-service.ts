@@ -1,10 +1,12 @@
 import { LIMITS } from '@berthbook/domain/limits';
 import { filetypemime, register } from 'magic-bytes.js';
 import { DeviceError } from '../device-error';
-import { getFileSize, openUploadSource, readFileHead } from './file-access';
+import { computeSha256, getFileSize, openUploadSource, readFileBytes, readFileHead } from './file-access';
 import { pickFiles } from './file-picker';
+import { isJpegWithinEdgeLimit, isTruncatedImage } from './image-structure';
 import { CAN_DECODE_HEIC, encodeJpeg } from './jpeg-encoder';
 import type { EncodeOptions, LocalFile, MediaService } from './media-service';
+import { deleteTemporaryFile, deleteTemporaryFiles } from './temporary-files';
 
 const SIGNATURE_BYTE_COUNT = 64;
 const HEIC_TYPES = ['image/heic', 'image/heif'];
@@ -27,12 +29,28 @@ async function prepareFile(uri: string, options: EncodeOptions): Promise<LocalFi
   if (!imageType) throw new DeviceError('file_type_unsupported');
   if (HEIC_TYPES.includes(imageType) && !CAN_DECODE_HEIC) return measureFile(uri, 'image/heic');
 
-  const jpegUri = await encodeJpeg(uri, options).catch((cause: unknown) => {
+  const bytes = await readFileBytes(uri);
+  if (isTruncatedImage(bytes, imageType)) throw new DeviceError('file_corrupt');
+
+  const jpegUri = await encodeJpeg({ uri, imageType }, options).catch((cause: unknown) => {
     throw new DeviceError('file_corrupt', { cause });
   });
+  const isSourceUsable =
+    imageType === 'image/jpeg' && !options.edit && isJpegWithinEdgeLimit(bytes, options.maxEdgePixels);
+  if (isSourceUsable && bytes.length <= (await getFileSize(jpegUri))) {
+    await deleteTemporaryFile(jpegUri);
+    return measureFile(uri, 'image/jpeg');
+  }
   return measureFile(jpegUri, 'image/jpeg');
 }
 
 export function createMediaService(): MediaService {
-  return { pickFiles, prepareFile, openUploadSource };
+  return {
+    pickFiles,
+    prepareFile,
+    openUploadSource,
+    computeSha256,
+    deleteTemporaryFile,
+    deleteTemporaryFiles,
+  };
 }

@@ -11,6 +11,14 @@ export async function readFileHead(uri: string, byteCount: number): Promise<Uint
   }
 }
 
+export function readFileBytes(uri: string): Promise<Uint8Array> {
+  return new File(uri).bytes();
+}
+
+export function computeSha256(uri: string): Promise<string> {
+  return new File(uri).digest('SHA-256');
+}
+
 export async function getFileSize(uri: string): Promise<number> {
   return new File(uri).size;
 }

@@ -1,4 +1,5 @@
 import type { UploadSource } from '@berthbook/client/upload-form';
+import type { ImageEdit } from './crop-geometry';
 
 export type MediaSource = 'camera' | 'gallery' | 'files';
 
@@ -11,6 +12,8 @@ export interface LocalFile {
 
 export interface EncodeOptions {
   maxEdgePixels: number;
+  /** Applied before the image is reduced to `maxEdgePixels`. With an edit, the result is always a new file. */
+  edit?: ImageEdit;
 }
 
 export interface MediaService {
@@ -19,4 +22,9 @@ export interface MediaService {
   /** Compresses an image to JPEG and leaves a PDF unchanged. Rejects with a `DeviceError`. */
   prepareFile: (uri: string, options: EncodeOptions) => Promise<LocalFile>;
   openUploadSource: (file: Pick<LocalFile, 'uri' | 'contentType'>) => Promise<UploadSource>;
+  /** Resolves to the digest in lowercase hexadecimal. */
+  computeSha256: (uri: string) => Promise<string>;
+  deleteTemporaryFile: (uri: string) => Promise<void>;
+  /** Deletes every copy that the camera, the pickers, the encoder and sharing left on the device. */
+  deleteTemporaryFiles: () => Promise<void>;
 }
