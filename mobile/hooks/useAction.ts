@@ -3,8 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useErrorMessage } from './useErrorMessage';
 import { useFeedback } from './useFeedback';
 
+interface ActionCallbacks {
+  onSettled?: () => void;
+}
+
 export interface Action<Input = void> {
-  runAction: (input: Input) => void;
+  runAction: (input: Input, callbacks?: ActionCallbacks) => void;
   isRunning: boolean;
   errorMessage: string | null;
 }
@@ -18,12 +22,12 @@ export function useAction<Input = void>(
   const { describeError } = useErrorMessage();
   const { mutate, isPending, error } = useMutation({ mutationFn: (input: Input) => perform(input) });
 
-  async function confirmAndRun(input: Input, content: DialogContent): Promise<void> {
-    if ((await showDialog(content)) === 'confirm') mutate(input);
+  async function runAction(input: Input, callbacks?: ActionCallbacks): Promise<void> {
+    if (!confirmation || (await showDialog(confirmation)) === 'confirm') mutate(input, callbacks);
   }
 
   return {
-    runAction: (input) => (confirmation ? void confirmAndRun(input, confirmation) : mutate(input)),
+    runAction: (input, callbacks) => void runAction(input, callbacks),
     isRunning: isPending,
     errorMessage: error && describeError(error),
   };

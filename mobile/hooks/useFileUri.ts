@@ -1,3 +1,4 @@
+import { FILE_KEY_PREFIX } from '@/lib/queries';
 import { useSessionScope } from '@/lib/session-context';
 import { skipToken, useQuery } from '@tanstack/react-query';
 
@@ -5,7 +6,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 export function useFileUri(url: string | null): string | null {
   const { fileCache } = useSessionScope();
   const query = useQuery({
-    queryKey: ['file', url],
+    queryKey: [FILE_KEY_PREFIX, url],
     queryFn: url ? () => fileCache.loadFileUri(url) : skipToken,
   });
   return query.data ?? null;

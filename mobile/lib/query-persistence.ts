@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '@/services/device-storage/device-storage';
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryCacheNotifyEvent, QueryClient, QueryKey } from '@tanstack/react-query';
 import { PERSISTED_KEY_PREFIX } from './queries';
 
 /** One stored value per query, because Android limits the size of an AsyncStorage value. */
@@ -18,14 +18,29 @@ export async function restoreQueries(queryClient: QueryClient, store: KeyValueSt
   await queryClient.invalidateQueries({ refetchType: 'none' });
 }
 
-export function persistQueries(queryClient: QueryClient, store: KeyValueStore, signal: AbortSignal): void {
+export function isPersistedDataEvent(event: QueryCacheNotifyEvent): boolean {
+  return (
+    event.type === 'updated' &&
+    event.action.type === 'success' &&
+    event.query.queryKey[0] === PERSISTED_KEY_PREFIX
+  );
+}
+
+/** Returns a function that resolves once the writes started so far have ended. */
+export function persistQueries(
+  queryClient: QueryClient,
+  store: KeyValueStore,
+  signal: AbortSignal,
+): () => Promise<void> {
+  let pendingWrites = Promise.resolve();
   const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    if (!isPersistedDataEvent(event)) return;
     const { queryKey, queryHash, state } = event.query;
-    if (queryKey[0] !== PERSISTED_KEY_PREFIX) return;
     const storedQuery: StoredQuery = { queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
     // A failed write costs only freshness: the server still has the data.
-    store.writeValue(queryHash, JSON.stringify(storedQuery)).catch(console.warn);
+    const write = store.writeValue(queryHash, JSON.stringify(storedQuery)).catch(console.warn);
+    pendingWrites = pendingWrites.then(() => write);
   });
   signal.addEventListener('abort', unsubscribe);
+  return () => pendingWrites;
 }

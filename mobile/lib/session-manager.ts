@@ -1,6 +1,7 @@
 import type { StoredSession } from '@/services/session-storage/session-storage';
-import type { SessionStore, SignOutReason } from '@/store/session-store';
-import type { ScopeDependencies, SessionScope } from './session-scope';
+import type { SignOutReason } from '@/store/session-store';
+import type { ScopeDependencies } from './session-core';
+import type { SessionScope } from './session-scope';
 
 export interface SessionManager {
   /** Non-null exactly while the session store holds a session. */
@@ -10,19 +11,20 @@ export interface SessionManager {
   endSession: (reason: SignOutReason) => Promise<void>;
 }
 
-export function createSessionManager(
-  dependencies: ScopeDependencies & { sessionStore: SessionStore },
-): SessionManager {
+export function createSessionManager(dependencies: ScopeDependencies): SessionManager {
   const { services, sessionStore, feedbackStore } = dependencies;
   let scope: SessionScope | null = null;
 
   async function openScope(session: StoredSession): Promise<void> {
     const { openSessionScope } = await import('./session-scope');
+    let isUnauthorized = false;
     scope = await openSessionScope(dependencies, session, () => {
+      isUnauthorized = true;
       if (scope?.session === session) void endSession('expired');
     });
     sessionStore.setState({ session, signOutReason: null });
-    scope.startBackgroundTasks();
+    // The first requests start while the scope is still opening.
+    if (isUnauthorized) await endSession('expired');
   }
 
   async function endSession(reason: SignOutReason): Promise<void> {
@@ -39,7 +41,7 @@ export function createSessionManager(
           .logOut()
           .catch(() => undefined);
       }
-      await closeScope();
+      await closeScope(reason);
     } finally {
       sessionStore.setState({ session: null, pendingHrefs: [], signOutReason: reason });
     }

@@ -1,5 +1,12 @@
 export type DeviceErrorCode =
-  'camera_denied' | 'file_corrupt' | 'file_too_large' | 'file_type_unsupported' | 'image_required';
+  | 'camera_denied'
+  | 'file_corrupt'
+  | 'file_too_large'
+  | 'file_type_unsupported'
+  | 'image_required'
+  | 'page_limit'
+  | 'scans_held'
+  | 'storage_full';
 
 /** A failure on the device that the user can act on. `code` selects the message. */
 export class DeviceError extends Error {

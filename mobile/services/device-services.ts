@@ -1,3 +1,9 @@
+import { createReminderService } from '@/services/reminders/platform-reminder-service';
+import type { ReminderService } from '@/services/reminders/reminder-service';
+import { createSharingService } from '@/services/sharing/platform-sharing-service';
+import type { SharingService } from '@/services/sharing/sharing-service';
+import { createTabCoordinator } from '@/services/tabs/platform-tab-coordinator';
+import type { TabCoordinator } from '@/services/tabs/tab-coordinator';
 import { randomUUID } from 'expo-crypto';
 import type { DeviceStorage } from './device-storage/device-storage';
 import { createDeviceStorage } from './device-storage/platform-device-storage';
@@ -10,6 +16,9 @@ export interface DeviceServices {
   storage: DeviceStorage;
   media: MediaService;
   haptics: Haptics;
+  reminders: ReminderService;
+  sharing: SharingService;
+  tabs: TabCoordinator;
   generateId: () => string;
 }
 
@@ -18,6 +27,9 @@ export function createDeviceServices(): DeviceServices {
     storage: createDeviceStorage(),
     media: createMediaService(),
     haptics: createHaptics(),
+    reminders: createReminderService(),
+    sharing: createSharingService(),
+    tabs: createTabCoordinator(),
     generateId: randomUUID,
   };
 }

@@ -8,6 +8,8 @@ export interface SessionState {
   session: StoredSession | null;
   /** Screens to open, in order, once signed in. */
   pendingHrefs: Href[];
+  /** A screen to open at once, over the current one. */
+  requestedHref: Href | null;
   /** Why the last session ended, for the login screen to explain. */
   signOutReason: SignOutReason | null;
 }
@@ -15,5 +17,10 @@ export interface SessionState {
 export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(): SessionStore {
-  return createStore<SessionState>(() => ({ session: null, pendingHrefs: [], signOutReason: null }));
+  return createStore<SessionState>(() => ({
+    session: null,
+    pendingHrefs: [],
+    requestedHref: null,
+    signOutReason: null,
+  }));
 }

@@ -5,12 +5,13 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
 export interface Settings {
   theme: (typeof THEME_PREFERENCES)[number];
+  areScansHeld: boolean;
 }
 
 export type SettingsStore = StoreApi<Settings>;
 
 const STORAGE_KEY = 'settings';
-const DEFAULT_SETTINGS: Settings = { theme: 'system' };
+const DEFAULT_SETTINGS: Settings = { theme: 'system', areScansHeld: false };
 
 export async function loadSettingsStore(preferences: KeyValueStore): Promise<SettingsStore> {
   const storedSettings = JSON.parse((await preferences.readValue(STORAGE_KEY)) ?? '{}') as Partial<Settings>;

@@ -26,27 +26,40 @@ export function createMemoryKeyValueStore(): KeyValueStore {
   };
 }
 
-function createMemoryFileStore(fileSystem: MemoryFileSystem, areaName: string): FileStore {
-  const prefix = `file:///documents/${areaName}/`;
+function createMemoryFileStore(fileSystem: MemoryFileSystem, getDirectoryUri: () => string): FileStore {
+  const getUri = (name: string): string => getDirectoryUri() + name;
   return {
-    findFileUri: async (name) => (fileSystem.has(prefix + name) ? prefix + name : null),
+    findFileUri: async (name) => (fileSystem.has(getUri(name)) ? getUri(name) : null),
     listFileNames: async () =>
-      [...fileSystem.keys()].filter((uri) => uri.startsWith(prefix)).map((uri) => uri.slice(prefix.length)),
-    writeFile: async (name, { bytes }) => void fileSystem.set(prefix + name, bytes),
+      [...fileSystem.keys()]
+        .filter((uri) => uri.startsWith(getDirectoryUri()))
+        .map((uri) => uri.slice(getDirectoryUri().length)),
+    writeFile: async (name, { bytes }) => void fileSystem.set(getUri(name), bytes),
     copyFile: async (name, sourceUri) =>
-      void fileSystem.set(prefix + name, readMemoryFile(fileSystem, sourceUri)),
-    deleteFile: async (name) => void fileSystem.delete(prefix + name),
+      void fileSystem.set(getUri(name), readMemoryFile(fileSystem, sourceUri)),
+    deleteFile: async (name) => void fileSystem.delete(getUri(name)),
   };
 }
 
-export function createMemoryDeviceStorage(fileSystem: MemoryFileSystem): DeviceStorage {
+export function createMemoryDeviceStorage(
+  fileSystem: MemoryFileSystem,
+): DeviceStorage & { moveAppDirectory: () => void } {
   const areasByName: Record<string, StorageArea> = {};
+  let rootUri = 'file:///documents/';
   return {
     openArea: (name) =>
       (areasByName[name] ??= {
         values: createMemoryKeyValueStore(),
-        files: createMemoryFileStore(fileSystem, name),
+        files: createMemoryFileStore(fileSystem, () => `${rootUri}${name}/`),
       }),
+    /** As an iOS update does: documents get new URIs, and cache files are gone. */
+    moveAppDirectory() {
+      const newRootUri = `${rootUri.slice(0, -1)}-moved/`;
+      const documentFiles = [...fileSystem].filter(([uri]) => uri.startsWith(rootUri));
+      fileSystem.clear();
+      for (const [uri, bytes] of documentFiles) fileSystem.set(uri.replace(rootUri, newRootUri), bytes);
+      rootUri = newRootUri;
+    },
   };
 }
 

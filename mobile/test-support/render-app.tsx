@@ -22,6 +22,7 @@ export async function renderApp({
   localTime = '2027-03-01T12:00:00',
 }: RenderAppOptions = {}): Promise<void> {
   await cleanup();
+  device.terminateProcess();
   jest.useFakeTimers({ now: new Date(localTime) });
   const runtime = await createAppRuntime(device.services);
   await renderRouter(ROUTES_DIRECTORY, {

@@ -1,6 +1,8 @@
 import type { Backend } from '@/services/backend/backend';
 import type { DeviceServices } from '@/services/device-services';
 import type { Services } from '@/services/services';
+import { createTabCoordinator } from '@/services/tabs/platform-tab-coordinator';
+import type { TabCoordinator } from '@/services/tabs/tab-coordinator';
 import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
 import { randomUUID } from 'node:crypto';
 import { guardCalls } from '../../dev/stand-ins/memory-backend/guard-calls';
@@ -12,6 +14,7 @@ import {
   readMemoryFile,
   type MemoryFileSystem,
 } from './memory-device-storage';
+import { createMemoryReminderService } from './memory-reminder-service';
 import { createScriptedMediaService, type ScriptedMediaService } from './scripted-media-service';
 import { createSwitchableNetwork, type SwitchableNetwork } from './switchable-network';
 
@@ -22,6 +25,11 @@ export interface TestDevice {
   services: Services;
   network: SwitchableNetwork;
   media: ScriptedMediaService;
+  reminders: ReturnType<typeof createMemoryReminderService>;
+  deviceServices: DeviceServices;
+  fileSystem: MemoryFileSystem;
+  /** Cuts the running app off from the network and the outbox. */
+  terminateProcess: () => void;
   /** The backend as another device reaches it, whatever the state of `network`. */
   backend: Backend;
 }
@@ -29,28 +37,52 @@ export interface TestDevice {
 export function createTestDevice(): TestDevice {
   const fileSystem: MemoryFileSystem = new Map();
   const network = createSwitchableNetwork();
+  const reminders = createMemoryReminderService();
   const media = createScriptedMediaService(fileSystem);
   const backend = createMemoryBackend({
     generateId: randomUUID,
     readLocalFile: async (uri) => readMemoryFile(fileSystem, uri),
   });
+  let processController = new AbortController();
+  function terminateProcess(): void {
+    processController.abort();
+    processController = new AbortController();
+    deviceServices.tabs = createTabCoordinator();
+  }
+
   const deviceServices: DeviceServices = {
     storage: createMemoryDeviceStorage(fileSystem),
     media,
     haptics: { playLightImpact: jest.fn() },
+    reminders,
+    sharing: { shareFile: jest.fn(), shareBytes: jest.fn() },
+    tabs: createTabCoordinator(),
     generateId: randomUUID,
   };
   const services: Services = {
     backend: {
       ...backend,
-      createApi: (connection) => guardCalls(backend.createApi(connection), network.assertOnline),
+      createApi: (connection) => {
+        const { signal } = processController;
+        return guardCalls(backend.createApi(connection), () => {
+          signal.throwIfAborted();
+          network.assertOnline();
+        });
+      },
     },
     network,
     sessionStorage: createMemorySessionStorage(),
     preferences: createMemoryKeyValueStore(),
-    loadDeviceServices: async () => deviceServices,
+    loadDeviceServices: async () => {
+      const { signal } = processController;
+      const { tabs } = deviceServices;
+      // The outbox of a terminated process never gets a lock again.
+      const withLock: TabCoordinator['withLock'] = (name, task) =>
+        signal.aborted ? new Promise(() => undefined) : tabs.withLock(name, task);
+      return { ...deviceServices, tabs: { ...tabs, withLock } };
+    },
   };
-  return { services, network, media, backend };
+  return { services, network, media, reminders, deviceServices, fileSystem, terminateProcess, backend };
 }
 
 /** `api` shares the device's session and bypasses its network, for arranging and inspecting records. */

@@ -43,3 +43,9 @@ export async function pickCalendarDate(date: Date): Promise<void> {
   await act(() => onValueChange({ nativeEvent: { timestamp: date.getTime() } }, date));
   if (isIos) await pressControl('Done');
 }
+
+/** A dialog renders last, and its button may share `name` with the control that opened it. */
+export async function confirmDialog(name: string): Promise<void> {
+  await userEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await advanceTime(0);
+}

@@ -4,63 +4,37 @@ import { FormSection } from '@/components/form/FormSection';
 import { PickerField } from '@/components/form/PickerField';
 import { TextField } from '@/components/form/TextField';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Picture } from '@/components/ui/Picture';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useDocumentForm } from '@/hooks/documents/useDocumentForm';
-import { useFileUri } from '@/hooks/useFileUri';
+import { useToday } from '@/hooks/useToday';
+import type { DocumentView } from '@/sync/outbox/document-view';
 import { DOCUMENT_CATEGORIES, DOCUMENT_TYPES } from '@berthbook/domain/catalogues/document-types';
-import type { DocumentRecord } from '@berthbook/domain/schemas/document';
-import FileText from 'lucide-react-native/icons/file-text';
-import Images from 'lucide-react-native/icons/images';
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DocumentStatusBadge } from './DocumentStatusBadge';
+import { PagesSection } from './PagesSection';
+import { SyncStateBadge } from './SyncStateBadge';
 
-export function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement {
+export function DocumentForm({ document }: { document?: DocumentView }): ReactElement {
   const { t } = useTranslation();
-  const { form, submission, pickedFile, pickAction, deleteAction, selectType } = useDocumentForm(document);
+  const today = useToday();
+  const { form, submission, pagesDraft, deleteAction, selectType } = useDocumentForm(document);
   const { control } = form;
-  const firstPage = document?.pages[0];
-  const savedUri = useFileUri(
-    (firstPage?.contentType === 'image/jpeg' ? firstPage.url : firstPage?.thumbnailUrl) ?? null,
-  );
-  const pickedUri = pickedFile?.contentType === 'image/jpeg' ? pickedFile.uri : null;
 
   return (
-    <FormPage submission={{ ...submission, isSubmitting: submission.isSubmitting || pickAction.isRunning }}>
-      <FormSection title={t('documents.scanSection')}>
-        {(pickedFile ?? firstPage) && (
-          <Picture
-            uri={pickedFile ? pickedUri : savedUri}
-            label={t('documents.page', { number: 1 })}
-            placeholderIcon={FileText}
-            contentFit="contain"
-            className="h-56"
-          />
-        )}
-        {pickAction.errorMessage ? <Banner severity="error" message={pickAction.errorMessage} /> : null}
+    <FormPage
+      submission={{ ...submission, isSubmitting: submission.isSubmitting || pagesDraft.pickAction.isRunning }}
+    >
+      {document && (
         <View className="flex-row flex-wrap gap-2">
-          <Button
-            variant="secondary"
-            className="grow"
-            icon={Images}
-            label={t('media.gallery')}
-            onPress={() => pickAction.runAction('gallery')}
-          />
-          <Button
-            variant="secondary"
-            className="grow"
-            icon={Paperclip}
-            label={t('media.files')}
-            onPress={() => pickAction.runAction('files')}
-          />
+          <DocumentStatusBadge document={document} today={today} />
+          <SyncStateBadge document={document} />
         </View>
-      </FormSection>
+      )}
+      <PagesSection title={document?.title ?? t('documents.newTitle')} draft={pagesDraft} />
       <FormSection title={t('documents.detailsSection')}>
         <PickerField
           control={control}

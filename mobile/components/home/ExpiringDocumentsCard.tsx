@@ -5,8 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
+import type { DocumentView } from '@/sync/outbox/document-view';
 import { EXPIRY_WINDOW_DAYS, listExpiringDocuments } from '@berthbook/domain/rules/document-status';
-import type { DocumentRecord } from '@berthbook/domain/schemas/document';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ import { CardRow } from './CardRow';
 
 const COLLAPSED_ROW_COUNT = 5;
 
-export function ExpiringDocumentsCard({ documents }: { documents: DocumentRecord[] }): ReactElement {
+export function ExpiringDocumentsCard({ documents }: { documents: DocumentView[] }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const expiringDocuments = listExpiringDocuments(documents, today);

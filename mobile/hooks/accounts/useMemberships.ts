@@ -1,8 +1,8 @@
 import type { QueryState } from '@/hooks/query-state';
+import { useListQuery } from '@/hooks/useListQuery';
 import { useSessionScope } from '@/lib/session-context';
 import type { Membership } from '@berthbook/domain/schemas/membership';
-import { useQuery } from '@tanstack/react-query';
 
 export function useMemberships(): QueryState<Membership[]> {
-  return useQuery(useSessionScope().queries.memberships);
+  return useListQuery(useSessionScope().queries.memberships);
 }

@@ -3,7 +3,7 @@ import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
 import type { Action } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import { navigateBack } from '@/lib/navigation';
-import { removeCachedItem, upsertCachedItem } from '@/lib/queries';
+import { removeCachedItem, upsertCachedItem } from '@/lib/cache-updates';
 import { useSessionScope } from '@/lib/session-context';
 import { hasErrorCode } from '@berthbook/client/api-error';
 import { isIsoDate } from '@berthbook/domain/dates/iso-date';
@@ -80,7 +80,9 @@ export function useAssignmentForm(assignment: Assignment | undefined): Assignmen
       return savedAssignment;
     },
     reloadRecord: async () =>
-      (await queryClient.fetchQuery({ ...queries.assignments, staleTime: 0 })).find((item) => item.id === id),
+      (await queryClient.fetchQuery({ ...queries.assignments, staleTime: 0 })).items.find(
+        (item) => item.id === id,
+      ),
     navigateAfterSave: returnToList,
   });
 

@@ -1,8 +1,8 @@
 import type { QueryState } from '@/hooks/query-state';
+import { useListQuery } from '@/hooks/useListQuery';
 import { useSessionScope } from '@/lib/session-context';
 import type { Assignment } from '@berthbook/domain/schemas/assignment';
-import { useQuery } from '@tanstack/react-query';
 
 export function useAssignments(): QueryState<Assignment[]> {
-  return useQuery(useSessionScope().queries.assignments);
+  return useListQuery(useSessionScope().queries.assignments);
 }

@@ -1,26 +1,23 @@
 import { useDeleteAction } from '@/hooks/form/useDeleteAction';
 import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
-import { useAction, type Action } from '@/hooks/useAction';
+import type { Action } from '@/hooks/useAction';
 import { navigateBack } from '@/lib/navigation';
-import { removeCachedItem, upsertCachedItem } from '@/lib/queries';
 import { useSessionScope } from '@/lib/session-context';
-import type { LocalFile, MediaSource } from '@/services/media/media-service';
-import { hasErrorCode } from '@berthbook/client/api-error';
+import type { DocumentView } from '@/sync/outbox/document-view';
 import { DOCUMENT_TYPES } from '@berthbook/domain/catalogues/document-types';
-import { IMAGE_ENCODING } from '@berthbook/domain/limits';
 import {
   DEFAULT_ALERT_LEAD_DAYS,
   documentFieldsSchema,
   type DocumentFields,
   type DocumentFormValues,
-  type DocumentRecord,
 } from '@berthbook/domain/schemas/document';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDocumentWrites } from './useDocumentWrites';
+import { usePagesDraft, type PagesDraft } from './usePagesDraft';
 
 interface DocumentFormState extends RecordForm<DocumentFormValues, DocumentFields> {
-  pickedFile: LocalFile | null;
-  pickAction: Action<MediaSource>;
+  pagesDraft: PagesDraft;
   deleteAction: Action;
   selectType: (type: string) => void;
 }
@@ -42,44 +39,35 @@ function returnToList(): void {
   navigateBack('/documents');
 }
 
-export function useDocumentForm(document: DocumentRecord | undefined): DocumentFormState {
+export function useDocumentForm(document: DocumentView | undefined): DocumentFormState {
   const { t } = useTranslation();
-  const { api, device, queryClient, queries } = useSessionScope();
+  const { device, queryClient, queries } = useSessionScope();
+  const { findDocument, saveDocument, deleteDocument } = useDocumentWrites();
   const [id] = useState(() => document?.id ?? device.generateId());
-  const [pickedFile, setPickedFile] = useState<LocalFile | null>(null);
-
-  const pickAction = useAction(async (source: MediaSource) => {
-    const [uri] = await device.media.pickFiles(source, { allowsMultiple: false });
-    if (uri) setPickedFile(await device.media.prepareFile(uri, IMAGE_ENCODING));
-  });
-
-  async function createDocument(fields: DocumentFields): Promise<DocumentRecord> {
-    try {
-      return await api.createDocument({ ...fields, id });
-    } catch (error) {
-      if (hasErrorCode(error, 'id_conflict')) return api.updateDocument(id, fields);
-      throw error;
-    }
-  }
+  const pagesDraft = usePagesDraft(document?.pages ?? []);
 
   const recordForm = useRecordForm({
     schema: documentFieldsSchema,
     record: document,
     toFormValues,
-    saveRecord: async (fields, updatedAt) => {
-      const savedDocument = document
-        ? await api.updateDocument(id, { ...fields, updatedAt })
-        : await createDocument(fields);
-      upsertCachedItem(queryClient, queries.documents, savedDocument);
-      if (pickedFile) {
-        const file = await device.media.openUploadSource(pickedFile);
-        upsertCachedItem(queryClient, queries.documents, await api.uploadPage({ documentId: id, file }));
-      }
-      return savedDocument;
+    saveRecord: async (fields, baseUpdatedAt, hasFieldChanges) => {
+      const { changes } = pagesDraft;
+      await saveDocument({
+        documentId: id,
+        isNew: !document,
+        fields,
+        hasFieldChanges,
+        baseUpdatedAt,
+        ...changes,
+      });
+      pagesDraft.markSaved(changes);
+      return findDocument(id);
     },
-    reloadRecord: async () =>
-      (await queryClient.fetchQuery({ ...queries.documents, staleTime: 0 })).find((item) => item.id === id),
-    hasOtherChanges: pickedFile !== null,
+    reloadRecord: async () => {
+      await queryClient.fetchQuery({ ...queries.documents, staleTime: 0 });
+      return findDocument(id);
+    },
+    hasOtherChanges: pagesDraft.hasChanges,
     navigateAfterSave: returnToList,
   });
 
@@ -87,8 +75,7 @@ export function useDocumentForm(document: DocumentRecord | undefined): DocumentF
     title: t('documents.deleteTitle'),
     message: t('documents.deleteMessage', { title: document?.title }),
     deleteRecord: async () => {
-      await api.deleteDocument(id);
-      removeCachedItem(queryClient, queries.documents, id);
+      await deleteDocument(id);
       recordForm.leaveForm(returnToList);
     },
   });
@@ -104,5 +91,5 @@ export function useDocumentForm(document: DocumentRecord | undefined): DocumentF
     if (previous.title === '' || previous.title === previous.type) setValue('title', type, options);
   }
 
-  return { ...recordForm, pickedFile, pickAction, deleteAction, selectType };
+  return { ...recordForm, pagesDraft, deleteAction, selectType };
 }

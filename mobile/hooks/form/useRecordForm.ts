@@ -1,6 +1,7 @@
 import { useFeedback } from '@/hooks/useFeedback';
 import { useSessionScope } from '@/lib/session-context';
 import { hasErrorCode } from '@berthbook/client/api-error';
+import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,11 @@ interface RecordFormOptions<StoredRecord, Values, Output> {
   record: StoredRecord;
   toFormValues: (record: StoredRecord) => Values;
   /** `baseUpdatedAt` is the version that was edited, or undefined to overwrite any version. */
-  saveRecord: (output: Output, baseUpdatedAt: string | undefined) => Promise<StoredRecord>;
+  saveRecord: (
+    output: Output,
+    baseUpdatedAt: string | undefined,
+    hasFieldChanges: boolean,
+  ) => Promise<StoredRecord>;
   /** Fetches the server's version after a conflict. */
   reloadRecord: () => Promise<StoredRecord>;
   /** Unsaved state outside the fields, such as a picked photo. */
@@ -29,7 +34,7 @@ export interface RecordForm<Values extends FieldValues, Output> extends SchemaFo
 
 /** A form over a stored record: explicit save, the unsaved-changes prompt, and the choice after a conflict. */
 export function useRecordForm<
-  StoredRecord extends { updatedAt: string } | undefined,
+  StoredRecord extends { updatedAt: string | undefined } | undefined,
   Values extends FieldValues,
   Output,
 >(options: RecordFormOptions<StoredRecord, Values, Output>): RecordForm<Values, Output> {
@@ -60,15 +65,20 @@ export function useRecordForm<
     form.reset(toFormValues(version), { keepValues: keepsEdits, keepDirty: keepsEdits });
   }
 
+  function matchesLoadedValues(values: Values): boolean {
+    return hashKey([values]) === hashKey([form.formState.defaultValues]);
+  }
+
   // A background refresh may update an untouched form, but never one that is being edited.
   const handleRecordChange = useEffectEvent(() => {
-    if (!hasChanges && record?.updatedAt !== baseUpdatedAtRef.current) loadRecord(record);
+    if (matchesLoadedValues(toFormValues(record))) baseUpdatedAtRef.current = record?.updatedAt;
+    else if (!hasChanges) loadRecord(record);
   });
   useEffect(() => handleRecordChange(), [record?.updatedAt]);
 
   async function saveAndFinish(output: Output, baseUpdatedAt: string | undefined): Promise<void> {
     const submittedJson = JSON.stringify(form.getValues());
-    const savedRecord = await saveRecord(output, baseUpdatedAt);
+    const savedRecord = await saveRecord(output, baseUpdatedAt, !matchesLoadedValues(form.getValues()));
     // On a slow link the user may have typed on while the request was in flight.
     const wasEditedMeanwhile = JSON.stringify(form.getValues()) !== submittedJson;
     loadRecord(savedRecord, { keepsEdits: wasEditedMeanwhile });

@@ -2,14 +2,14 @@ import { useAssignments } from '@/hooks/assignments/useAssignments';
 import { useDocuments } from '@/hooks/documents/useDocuments';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { combineQueryStates, type QueryState } from '@/hooks/query-state';
+import type { DocumentView } from '@/sync/outbox/document-view';
 import type { Assignment } from '@berthbook/domain/schemas/assignment';
-import type { DocumentRecord } from '@berthbook/domain/schemas/document';
 import type { Profile } from '@berthbook/domain/schemas/profile';
 import { useQueryClient } from '@tanstack/react-query';
 
 export interface HomeOverview {
   profile: Profile;
-  documents: DocumentRecord[];
+  documents: DocumentView[];
   assignments: Assignment[];
 }
 

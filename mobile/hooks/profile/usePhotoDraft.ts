@@ -1,6 +1,6 @@
 import { useAction, type Action } from '@/hooks/useAction';
 import { useFileUri } from '@/hooks/useFileUri';
-import { updateCachedData } from '@/lib/queries';
+import { updateCachedData } from '@/lib/cache-updates';
 import { useSessionScope } from '@/lib/session-context';
 import { DeviceError } from '@/services/device-error';
 import type { LocalFile, MediaSource } from '@/services/media/media-service';

@@ -1,6 +1,6 @@
 import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
 import { useToday } from '@/hooks/useToday';
-import { updateCachedData } from '@/lib/queries';
+import { updateCachedData } from '@/lib/cache-updates';
 import { useSessionScope } from '@/lib/session-context';
 import {
   createProfileUpdateSchema,

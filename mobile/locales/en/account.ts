@@ -23,6 +23,7 @@ export const account = {
     appearanceSection: 'Appearance',
     theme: 'Theme',
     themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+    dataUseSection: 'Data use',
     signInSection: 'Your sign-in',
   },
 };

@@ -1,4 +1,21 @@
 export const documents = {
+  sync: {
+    states: { local: 'Local', uploading: 'Uploading {{percent}}%', synced: 'Synced', failed: 'Failed' },
+    connectionLost: 'The connection dropped.',
+    retriesAutomatically: 'It is safe on this device, and Berthbook keeps trying.',
+    deletedElsewhere: 'This document was deleted on another device. What you added here is kept.',
+    saveAsNew: 'Save as a new document',
+    failedDocuments_one: '{{count}} document could not be synced.',
+    failedDocuments_other: '{{count}} documents could not be synced.',
+    reviewFailures: 'See why',
+    holdScans: 'Hold scans',
+    holdScansHint: 'Pauses image uploads and downloads. Everything else still syncs.',
+    megabytesWaiting: '{{megabytes, number}} MB waiting',
+    signOutWarning_one:
+      '{{count}} document has scans or changes that are not sent yet. Signing out deletes them for good.',
+    signOutWarning_other:
+      '{{count}} documents have scans or changes that are not sent yet. Signing out deletes them for good.',
+  },
   documents: {
     add: 'Add document',
     addFirst: 'Add your first document',
@@ -15,6 +32,11 @@ export const documents = {
     noExpiry: 'Does not expire',
     scanSection: 'Scan',
     page: 'Page {{number}}',
+    firstPageHint: 'Photograph it now or later. No signal is needed.',
+    nextPageHint: 'Add the back or another page:',
+    movePageEarlier: 'Move page {{number}} earlier',
+    movePageLater: 'Move page {{number}} later',
+    removePage: 'Remove page {{number}}',
     detailsSection: 'Details',
     type: 'Type',
     title: 'Title',

@@ -3,6 +3,8 @@ import { ERROR_MESSAGES } from '@berthbook/domain/errors';
 export const errors = {
   errors: {
     ...ERROR_MESSAGES,
+    storage_full: 'Not saved: this device is full. Free some space and save again.',
+    scans_held: 'This scan is not on the device yet, and scans are on hold.',
     unexpected: 'That did not work. Try again.',
     camera_denied:
       'Berthbook may not use the camera. Allow it in your device’s settings, or choose from the gallery.',

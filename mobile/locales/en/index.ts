@@ -5,7 +5,19 @@ import { documents } from './documents';
 import { errors } from './errors';
 import { hiring } from './hiring';
 import { profile } from './profile';
+import { reminders } from './reminders';
+import { scanner } from './scanner';
 
-export const en = { ...common, ...errors, ...account, ...profile, ...documents, ...assignments, ...hiring };
+export const en = {
+  ...common,
+  ...errors,
+  ...account,
+  ...profile,
+  ...documents,
+  ...scanner,
+  ...reminders,
+  ...assignments,
+  ...hiring,
+};
 
 export type Translation = typeof en;

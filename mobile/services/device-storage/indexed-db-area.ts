@@ -5,6 +5,7 @@ import type { StorageArea } from './device-storage';
 export function openIndexedDbArea(areaName: string): StorageArea {
   const valueStore = createStore(`berthbook.${areaName}.values`, 'entries');
   const blobStore = createStore(`berthbook.${areaName}.files`, 'entries');
+  let persistenceRequest: Promise<boolean> | undefined;
 
   return {
     values: {
@@ -16,7 +17,11 @@ export function openIndexedDbArea(areaName: string): StorageArea {
     },
     files: createBlobFileStore({
       getBlob: (name) => get<Blob>(name, blobStore),
-      setBlob: (name, blob) => set(name, blob, blobStore),
+      setBlob: (name, blob) => {
+        // Asks the browser not to evict unsent scans when the disk runs low.
+        persistenceRequest ??= navigator.storage.persist();
+        return set(name, blob, blobStore);
+      },
       deleteBlob: (name) => del(name, blobStore),
       listNames: () => keys<string>(blobStore),
     }),

@@ -1,5 +1,6 @@
 import { AreaScreen } from '@/components/navigation/AreaScreen';
 import { AppearanceCard } from '@/components/settings/AppearanceCard';
+import { DataUseCard } from '@/components/settings/DataUseCard';
 import { SignInCard } from '@/components/settings/SignInCard';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ export default function SettingsScreen(): ReactElement {
     <AreaScreen title={t('areas.settings')}>
       <ScrollPage>
         <AppearanceCard />
+        <DataUseCard />
         <SignInCard />
       </ScrollPage>
     </AreaScreen>
