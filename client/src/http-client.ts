@@ -36,6 +36,18 @@ export interface HttpClient {
   requestList: <Item>(path: string, previousList?: VersionedList<Item>) => Promise<VersionedList<Item>>;
   /** `url` is relative to the server's root, as in a record's `imageUrl`. Rejects with an `ApiError`. */
   requestFile: (method: Method, url: string, options?: RequestOptions) => Promise<DownloadedFile>;
+  /** Sends `body` unencoded. A failed HEAD resolves, because it has no body to build an `ApiError` from. */
+  requestHeaders: (
+    method: string,
+    url: string,
+    headers: Record<string, string>,
+    options: RequestOptions,
+  ) => Promise<ResponseHead>;
+}
+
+interface ResponseHead {
+  status: number;
+  getHeader: (name: string) => string | undefined;
 }
 
 export interface DownloadedFile {
@@ -121,6 +133,17 @@ export function createHttpClient(connection: Connection): HttpClient {
       if (status === 304 && previousList) return previousList;
       if (status >= 400) throwApiError(status, data);
       return { ...(parseJsonBody(data) as ListPage<Item>), etag: headers.etag as string | undefined };
+    },
+
+    async requestHeaders(method, url, headers, options) {
+      const response = await sendRequest<string>(
+        // axios does not recognize React Native's `Blob`, and its default transform would send it as JSON.
+        { method, url, headers, responseType: 'text', transformRequest: [] },
+        options,
+      );
+      const { status } = response;
+      if (status >= 400 && method !== 'HEAD') throwApiError(status, response.data);
+      return { status, getHeader: (name) => response.headers[name.toLowerCase()] as string | undefined };
     },
 
     async requestFile(method, url, options = {}) {

@@ -45,7 +45,9 @@ export const ERROR_MESSAGES = {
   image_too_large: `This image is larger than ${LIMITS.imagePixels / 1_000_000} megapixels.`,
   storage_limit: `Your scans have reached the limit of ${LIMITS.storageBytesPerSeafarer / GIBIBYTE} GB.`,
   upload_checksum_mismatch: 'This scan was damaged on the way. Send it again.',
-  upload_offset_conflict: 'This scan has not arrived in full yet. Try again.',
+  upload_incomplete: 'This scan has not arrived in full yet. Try again.',
+  upload_offset_conflict: 'This scan is already being sent. Try again.',
+  upload_limit: `${LIMITS.unfinishedUploadsPerSeafarer} scans are already partly sent. This one must wait for them.`,
 
   validation_failed: 'Some fields need correcting.',
   malformed_request: 'The request body could not be read.',

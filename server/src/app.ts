@@ -13,6 +13,7 @@ import { createFileRoutes } from './features/files/routes';
 import { createHealthRoutes } from './features/health/routes';
 import { createMembershipRoutes } from './features/memberships/routes';
 import { createProfileRoutes } from './features/profile/routes';
+import { createUploadRoutes } from './features/uploads/routes';
 
 const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
@@ -20,6 +21,7 @@ const ROUTE_FACTORIES = [
   createAuthRoutes,
   createProfileRoutes,
   createDocumentRoutes,
+  createUploadRoutes,
   createAssignmentRoutes,
   createMembershipRoutes,
   createFileRoutes,

@@ -39,7 +39,9 @@ test('requires a token on every documented route except the public ones', async 
   const publicPaths = [];
   for (const [path, operations] of Object.entries(openApiDocument.paths)) {
     for (const method of Object.keys(operations)) {
-      const response = await fetch(url + path.replace('{id}', randomUUID()), { method });
+      const response = await fetch(url + path.replaceAll(/{\w+}/g, randomUUID()), {
+        method: method.toUpperCase(),
+      });
       if (response.status !== 401) publicPaths.push(path);
     }
   }

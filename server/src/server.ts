@@ -3,6 +3,7 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app';
+import { startSweeper } from './core/files/sweeper';
 import { createServices, type Adapters } from './core/services';
 import { migrateDatabase, type Database } from './db/database';
 import type { Settings } from './settings';
@@ -32,25 +33,26 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
 /** Migrates the database, then listens. A `PORT` of 0 selects a free port. */
 export async function startServer(settings: Settings, adapters: Adapters): Promise<RunningServer> {
   const services = createServices(settings.DATABASE_URL, adapters);
-  const { database, fileStore } = services;
+  const { database } = services;
   const app = createApp(services);
   const handleRequest = getRequestListener(app.fetch);
   const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS });
   httpServer.on('request', (request, response) => void handleRequest(request, response));
   httpServer.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
 
-  async function close(): Promise<void> {
-    await closeHttpServer(httpServer);
-    await database.$client.end();
-  }
-
   try {
     await migrateDatabase(database);
-    await fileStore.purgeFiles();
     await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   } catch (error) {
     await database.$client.end();
     throw error;
   }
+  const stopSweeper = startSweeper(services);
+
+  async function close(): Promise<void> {
+    await Promise.all([closeHttpServer(httpServer), stopSweeper()]);
+    await database.$client.end();
+  }
+
   return { url: getServerUrl(httpServer), database, close };
 }

@@ -13,6 +13,7 @@ import { createTestClient, type TestClient } from './test-client';
 import { createTestDatabase } from './test-database';
 
 interface TestServer extends RunningServer {
+  databaseUrl: string;
   anonymous: TestClient;
   storage: FileStorage;
   logLines: string[];
@@ -31,9 +32,10 @@ export function buildRegistration(overrides: object = {}): RegistrationRequest {
   };
 }
 
-export async function startTestServer(databaseUrl: string): Promise<TestServer> {
+/** With `sharedStorage`, the server acts as another process of the deployment that owns that storage. */
+export async function startTestServer(databaseUrl: string, sharedStorage?: FileStorage): Promise<TestServer> {
   const storageDirectory = await mkdtemp(join(tmpdir(), 'berthbook-test-'));
-  const storage = createDiskStorage(storageDirectory);
+  const storage = sharedStorage ?? createDiskStorage(storageDirectory);
   const logLines: string[] = [];
   const logger = pino({}, { write: (line) => logLines.push(line) });
   const settings = parseSettings({
@@ -47,6 +49,7 @@ export async function startTestServer(databaseUrl: string): Promise<TestServer> 
 
   return {
     ...server,
+    databaseUrl,
     anonymous,
     storage,
     logLines,

@@ -3,6 +3,7 @@ import type { DocumentCreate, DocumentRecord, DocumentUpdate } from '@berthbook/
 import type { Profile, ProfileUpdate } from '@berthbook/domain/schemas/profile';
 import type { DownloadedFile, HttpClient, TransferOptions, VersionedList } from '../http-client';
 import { buildUploadForm, type UploadSource } from '../upload-form';
+import { resumePageUpload } from './resume-page-upload';
 
 export interface PageUpload {
   documentId: string;
@@ -42,7 +43,8 @@ export interface RecordsApi {
   deleteAssignment: (id: string) => Promise<void>;
 }
 
-export function createRecordsApi({ requestJson, requestList, requestFile }: HttpClient): RecordsApi {
+export function createRecordsApi(httpClient: HttpClient): RecordsApi {
+  const { requestJson, requestList, requestFile } = httpClient;
   return {
     getProfile: () => requestJson('GET', '/profile'),
     updateProfile: (body) => requestJson('PUT', '/profile', { body }),
@@ -58,6 +60,7 @@ export function createRecordsApi({ requestJson, requestList, requestFile }: Http
         ...options,
         body: buildUploadForm(file, fields),
       }),
+    resumePageUpload: (upload, options) => resumePageUpload(httpClient, upload, options),
     deletePage: (documentId, pageId) => requestJson('DELETE', `/documents/${documentId}/pages/${pageId}`),
     orderPages: (documentId, pageIds) =>
       requestJson('PUT', `/documents/${documentId}/page-order`, { body: { pageIds } }),

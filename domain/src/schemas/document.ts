@@ -54,6 +54,13 @@ export type DocumentUpdate = z.output<typeof documentUpdateSchema>;
 
 export const pageOrderSchema = z.object({ pageIds: z.array(idField) });
 
+export const uploadMetadataSchema = z.object({
+  documentId: idField,
+  pageId: idField,
+  sha256: z.string().regex(/^[0-9a-f]{64}$/, ERROR_MESSAGES.invalid_value),
+});
+export type UploadMetadata = z.output<typeof uploadMetadataSchema>;
+
 export const storedFileSchema = z.object({
   id: z.uuid(),
   url: z.string(),

@@ -16,6 +16,7 @@ const STATUS_BY_CODE = {
   document_limit: 409,
   page_limit: 409,
   storage_limit: 409,
+  upload_incomplete: 409,
   upload_offset_conflict: 409,
   record_deleted: 410,
   body_too_large: 413,
@@ -30,6 +31,7 @@ const STATUS_BY_CODE = {
   upload_checksum_mismatch: 422,
   validation_failed: 422,
   rate_limited: 429,
+  upload_limit: 429,
   internal_error: 500,
 } as const satisfies Partial<Record<ErrorCode, ContentfulStatusCode>>;
 export type ApiErrorCode = keyof typeof STATUS_BY_CODE;

@@ -4,6 +4,7 @@ import { createDatabase, type Database } from '../db/database';
 import { createSessionStore, type SessionStore } from './auth/session-store';
 import { serializeError } from './error-serializer';
 import { createFileStore, type FileStore } from './files/file-store';
+import { createUploadStore, type UploadStore } from './files/upload-store';
 import { createRecordReader, type RecordReader } from './records/record-reader';
 
 export interface Adapters {
@@ -17,6 +18,7 @@ export interface Services {
   logger: Logger;
   sessionStore: SessionStore;
   fileStore: FileStore;
+  uploadStore: UploadStore;
   recordReader: RecordReader;
 }
 
@@ -28,6 +30,7 @@ export function createServices(databaseUrl: string, adapters: Adapters): Service
     logger,
     sessionStore: createSessionStore(database),
     fileStore: createFileStore(database, adapters.storage, logger),
+    uploadStore: createUploadStore(database, adapters.storage, logger),
     recordReader: createRecordReader(database),
   };
 }

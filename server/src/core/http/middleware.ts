@@ -22,9 +22,12 @@ function rejectOversizedBody(): never {
 
 const limitChunkedBody = bodyLimit({ maxSize: LIMITS.jsonBodyBytes, onError: rejectOversizedBody });
 
-/** Multipart bodies are exempt: `withUpload` enforces their limit while it streams them. */
+export const TUS_CONTENT_TYPE = 'application/offset+octet-stream';
+
+/** Multipart and tus bodies are exempt: their handlers enforce the file limit while they stream. */
 export const limitJsonBody = createMiddleware((c, next) => {
-  if (c.req.header('Content-Type')?.startsWith('multipart/form-data')) return next();
+  const contentType = c.req.header('Content-Type');
+  if (contentType === TUS_CONTENT_TYPE || contentType?.startsWith('multipart/form-data')) return next();
   // `bodyLimit` opens the body stream; left unread, it stalls the next request on the same connection.
   if (c.req.header('Transfer-Encoding')) return limitChunkedBody(c, next);
   return Number(c.req.header('Content-Length')) > LIMITS.jsonBodyBytes ? rejectOversizedBody() : next();

@@ -1,12 +1,10 @@
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { finished, pipeline } from 'node:stream/promises';
 import { LIMITS } from '@berthbook/domain/limits';
 import busboy, { type Busboy } from 'busboy';
 import { ApiError } from '../api-error';
+import { withTemporaryFile } from '../files/temporary-files';
 
 const MULTIPART_ENVELOPE_BYTES = 64 * 1024;
 const MAX_REQUEST_BYTES = LIMITS.fileBytes + MULTIPART_ENVELOPE_BYTES;
@@ -60,11 +58,5 @@ export async function withUpload<Result>(
   handleUpload: (upload: Upload) => Promise<Result>,
 ): Promise<Result> {
   if (Number(request.headers['content-length']) > MAX_REQUEST_BYTES) throw new ApiError('file_too_large');
-
-  const temporaryDirectory = await mkdtemp(join(tmpdir(), 'berthbook-upload-'));
-  try {
-    return await handleUpload(await receiveUpload(request, join(temporaryDirectory, 'file')));
-  } finally {
-    await rm(temporaryDirectory, { recursive: true, force: true, maxRetries: 2 });
-  }
+  return withTemporaryFile(async (filePath) => handleUpload(await receiveUpload(request, filePath)));
 }

@@ -1,4 +1,5 @@
 export * from './accounts';
 export * from './files';
 export * from './records';
+export * from './uploads';
 export * from './users';

@@ -17,6 +17,7 @@ import { withUserLock } from '../../core/records/user-lock';
 import type { Services } from '../../core/services';
 import { documents } from '../../db/schema';
 import { attachPage, detachPage, listPages, updatePagePositions } from './pages';
+import { completeUpload } from './upload-completion';
 
 const DOCUMENT_KIND: RecordKind<typeof documents> = {
   table: documents,
@@ -34,20 +35,26 @@ interface DocumentOperations {
   deleteDocument: (key: RecordKey) => Promise<void>;
   /** The caller deletes the file at `filePath` afterwards. */
   storePage: (key: RecordKey, filePath: string, pageId?: string) => Promise<DocumentRecord>;
+  completePage: (key: RecordKey, pageId: string) => Promise<DocumentRecord>;
   deletePage: (key: RecordKey, pageId: string) => Promise<DocumentRecord>;
   orderPages: (key: RecordKey, pageIds: string[]) => Promise<DocumentRecord>;
 }
 
-export function createDocumentOperations({
-  database,
-  fileStore,
-  recordReader,
-}: Services): DocumentOperations {
+export function createDocumentOperations(services: Services): DocumentOperations {
+  const { database, fileStore, uploadStore, recordReader } = services;
   const { listDocuments, getDocument } = recordReader;
+
+  async function storePage(key: RecordKey, filePath: string, pageId?: string): Promise<DocumentRecord> {
+    const file = { ownerUserId: key.userId, filePath, ...PAGE_CONVERSION };
+    await fileStore.storeFile(file, (transaction, fileId) => attachPage(transaction, key, fileId, pageId));
+    if (pageId) await uploadStore.deleteUpload({ userId: key.userId, pageId });
+    return getDocument(key);
+  }
 
   return {
     listDocuments,
     getDocument,
+    storePage,
 
     async createDocument(userId, request) {
       const key = await withUserLock(database, userId, (transaction) =>
@@ -70,17 +77,18 @@ export function createDocumentOperations({
         await releaseFiles(transaction, fileIds);
       });
       await fileStore.purgeFiles();
+      await uploadStore.purgeUploads();
     },
 
-    async storePage(key, filePath, pageId) {
-      const file = { ownerUserId: key.userId, filePath, ...PAGE_CONVERSION };
-      await fileStore.storeFile(file, (transaction, fileId) => attachPage(transaction, key, fileId, pageId));
+    async completePage(key, pageId) {
+      await completeUpload(services, key, pageId, (filePath) => storePage(key, filePath, pageId));
       return getDocument(key);
     },
 
     async deletePage(key, pageId) {
       await withUserLock(database, key.userId, (transaction) => detachPage(transaction, key, pageId));
       await fileStore.purgeFiles();
+      await uploadStore.deleteUpload({ userId: key.userId, pageId });
       return getDocument(key);
     },
 

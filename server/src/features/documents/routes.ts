@@ -72,12 +72,24 @@ const uploadPageRoute = createRoute({
   responses: describeResponses(200, documentSchema),
 });
 
+const pageParamsSchema = idParamsSchema.extend({ pageId: idField });
+
+const completePageRoute = createRoute({
+  ...SEAFARER_ONLY,
+  method: 'post',
+  path: '/documents/{id}/pages/{pageId}/complete',
+  description:
+    'Stores a tus upload as a page. Idempotent; answers `upload_incomplete` while bytes are missing.',
+  request: { params: pageParamsSchema },
+  responses: describeResponses(200, documentSchema),
+});
+
 const deletePageRoute = createRoute({
   ...SEAFARER_ONLY,
   method: 'delete',
   path: '/documents/{id}/pages/{pageId}',
   description: 'Also succeeds for a page that has not arrived, which is then discarded when it does.',
-  request: { params: idParamsSchema.extend({ pageId: idField }) },
+  request: { params: pageParamsSchema },
   responses: describeResponses(200, documentSchema),
 });
 
@@ -125,6 +137,11 @@ export function createDocumentRoutes(services: Services): Router {
       operations.storePage(key, filePath, parseInput(pageFieldsSchema, fields).pageId),
     );
     return c.json(document, 200);
+  });
+
+  routes.openapi(completePageRoute, async (c) => {
+    const { id, pageId } = c.req.valid('param');
+    return c.json(await operations.completePage({ userId: c.var.seafarer.id, id }, pageId), 200);
   });
 
   routes.openapi(deletePageRoute, async (c) => {
