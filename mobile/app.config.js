@@ -44,6 +44,7 @@ module.exports = {
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-splash-screen', { image: markForeground, imageWidth: 220, backgroundColor: colors.light.navy }],
+    ['expo-notifications', { icon: markForeground, color: colors.light.navy }],
     [
       'expo-image-picker',
       {

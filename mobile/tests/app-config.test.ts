@@ -19,6 +19,7 @@ async function introspectProject(projectDirectory) {
     applicationIds: [config.ios.bundleIdentifier, config.android.package],
     infoPlist: ios.infoPlist,
     androidApplication: application[0].$,
+    androidMetadata: application[0]['meta-data'].map((entry) => entry.$),
     androidPermissions: permissions.map((permission) => permission.$),
   };
 }
@@ -78,4 +79,11 @@ test.each(['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'])('Android removes the %s permi
 
 test('Android disables backups', () => {
   expect(release.androidApplication['android:allowBackup']).toBe('false');
+});
+
+test('Android shows the app’s mark on reminders', () => {
+  expect(release.androidMetadata).toContainEqual({
+    'android:name': 'expo.modules.notifications.default_notification_icon',
+    'android:resource': '@drawable/notification_icon',
+  });
 });
