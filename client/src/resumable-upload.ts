@@ -14,6 +14,11 @@ import type { UploadSource } from './upload-form';
 const UPLOADS_URL = '/api/uploads';
 /** tus restarts this list whenever the offset advances. The second retry covers a stale offset. */
 const RETRY_DELAYS_MS = [0, 0];
+/**
+ * When a reused connection is reset, Chromium resends the whole request with its stale offset, and the
+ * server refuses it. A chunk bounds that waste: one unbounded PATCH doubles the traffic on a dropping link.
+ */
+const CHUNK_BYTES = 48 * 1024;
 
 export interface ResumableFile extends UploadMetadata {
   file: UploadSource;
@@ -85,6 +90,7 @@ export function sendRemainingBytes(
       endpoint: UPLOADS_URL,
       uploadUrl: `${UPLOADS_URL}/${pageId}`,
       uploadSize: byteSize,
+      chunkSize: CHUNK_BYTES,
       metadata: { documentId, pageId, sha256 },
       storeFingerprintForResuming: false,
       httpStack: createHttpStack(httpClient, signal),
