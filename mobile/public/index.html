@@ -8,6 +8,7 @@
     />
     <meta name="description" content="A seafarer's profile, certificates and sea service in one place." />
     <title>Berthbook</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
       body,
