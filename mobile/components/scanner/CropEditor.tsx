@@ -28,7 +28,7 @@ function CropMask({ crop: { left, top, right, bottom } }: { crop: Crop }): React
         <View className="bg-navy/70" style={{ flex: left }} />
         <View className="z-10" style={{ flex: right - left }}>
           <View className="flex-1 border border-gold" />
-          <CornerBrackets className="h-6 w-6" />
+          <CornerBrackets className="h-7 w-7" />
         </View>
         <View className="bg-navy/70" style={{ flex: 1 - right }} />
       </View>

@@ -62,15 +62,13 @@ export function CropHandle({ corner, crop, frameSize, onCropChange }: CropHandle
       onResponderTerminationRequest={() => false}
       onResponderGrant={startDrag}
       onResponderMove={updateDrag}
-      className="absolute items-center justify-center web:cursor-move web:touch-none"
+      className="absolute web:cursor-move web:touch-none"
       style={{
         left: x * frameSize.width,
         top: y * frameSize.height,
         width: HANDLE_SIZE,
         height: HANDLE_SIZE,
       }}
-    >
-      <View className="h-5 w-5 rounded-full border-2 border-navy bg-gold" />
-    </View>
+    />
   );
 }
