@@ -1,5 +1,5 @@
 import { useIsForeground } from '@/hooks/scanner/useIsForeground';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type MouseEvent, type ReactElement } from 'react';
 import type { ViewfinderProps } from './viewfinder-props';
 
 /** The browser picks the supported mode nearest to these ideal values. */
@@ -25,6 +25,20 @@ async function startCamera(video: HTMLVideoElement, signal: AbortSignal): Promis
   await video.play();
   signal.throwIfAborted();
   return track;
+}
+
+/** A camera without focus control ignores the constraint. */
+function focusAtPointer({ currentTarget: video, nativeEvent }: MouseEvent<HTMLVideoElement>): void {
+  if (!(video.srcObject instanceof MediaStream)) return;
+  // The frame covers the element, so it is cropped equally on opposite sides.
+  const scale = Math.max(video.clientWidth / video.videoWidth, video.clientHeight / video.videoHeight);
+  const x = 0.5 + (nativeEvent.offsetX - video.clientWidth / 2) / (video.videoWidth * scale);
+  const y = 0.5 + (nativeEvent.offsetY - video.clientHeight / 2) / (video.videoHeight * scale);
+  const focusConstraint: object = { focusMode: 'single-shot', pointsOfInterest: [{ x, y }] };
+  video.srcObject
+    .getVideoTracks()[0]
+    ?.applyConstraints({ advanced: [focusConstraint] })
+    .catch(() => undefined);
 }
 
 export function Viewfinder({ isTorchOn, onCameraChange, onFailure }: ViewfinderProps): ReactElement {
@@ -63,6 +77,13 @@ export function Viewfinder({ isTorchOn, onCameraChange, onFailure }: ViewfinderP
   }, [torchTrack, isTorchOn]);
 
   return (
-    <video ref={videoRef} aria-hidden muted playsInline className="absolute h-full w-full object-cover" />
+    <video
+      ref={videoRef}
+      onClick={focusAtPointer}
+      aria-hidden
+      muted
+      playsInline
+      className="absolute h-full w-full object-cover"
+    />
   );
 }
