@@ -44,6 +44,8 @@ export function createFileCache({
 }: FileCacheOptions): FileCache {
   const downloadStore = createStore(() => ({ missingBytes: 0 }));
   const downloadsByUrl = new Map<string, Promise<void>>();
+  /** Files whose uploaded copy a screen may still display, so it must outlive their download. */
+  const displayedUploadUrls = new Set<string>();
   const mirrorLoop = createRetryLoop(runMirrorPass, signal);
   let mirroredFiles: RemoteFile[] = [];
 
@@ -71,6 +73,7 @@ export function createFileCache({
 
     const uploadedUri = await files.findFileUri(getUploadName(file));
     if (uploadedUri) {
+      displayedUploadUrls.add(url);
       // The uploaded copy shows at once; the server's replaces it from the next viewing.
       downloadOnce(file).catch(() => undefined);
       return uploadedUri;
@@ -79,10 +82,15 @@ export function createFileCache({
     return loadFileUri(url, contentType);
   }
 
+  function listRetainedNames(file: RemoteFile, storedNames: Set<string>): string[] {
+    const isUploadObsolete = storedNames.has(getCacheName(file)) && !displayedUploadUrls.has(file.url);
+    return isUploadObsolete ? [getCacheName(file)] : [getCacheName(file), getUploadName(file)];
+  }
+
   async function runMirrorPass(): Promise<boolean> {
     const storedNames = new Set(await files.listFileNames());
     const passFiles = mirroredFiles;
-    const retainedNames = new Set(passFiles.flatMap((file) => [getCacheName(file), getUploadName(file)]));
+    const retainedNames = new Set(passFiles.flatMap((file) => listRetainedNames(file, storedNames)));
     await Promise.all([...storedNames].filter((name) => !retainedNames.has(name)).map(files.deleteFile));
 
     const missingFiles = passFiles.filter(
