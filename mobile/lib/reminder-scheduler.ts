@@ -1,11 +1,10 @@
 import type { KeyValueStore } from '@/services/device-storage/device-storage';
 import type { ReminderPermission, ReminderService } from '@/services/reminders/reminder-service';
 import type { FeedbackStore } from '@/store/feedback-store';
-import { reconcileReminders, type ExpiringDocument, type ReminderDocument } from '@/sync/reminder-reconciler';
+import { reconcileReminders, type OverdueReminder, type ReminderDocument } from '@/sync/reminder-reconciler';
 import { toIsoDate } from '@berthbook/domain/dates/iso-date';
 import { compareByExpiry } from '@berthbook/domain/rules/document-status';
 import type { i18n } from 'i18next';
-import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { formatNotification, formatOverdueDialog } from './reminder-content';
@@ -34,20 +33,21 @@ export function createReminderScheduler(dependencies: SchedulerDependencies): Re
   const { service, i18n, feedbackStore, values, openDocument, signal } = dependencies;
   const schedule = service.openSchedule({ values, onOpen: openDocument, signal });
   const permissionStore = createStore<ReminderPermission>(() => 'undetermined');
-  const runSerially = pLimit(1);
+  const acknowledgedIds = new Set<string>();
   // Null until the list has loaded, so that a launch without a cache cancels nothing.
   let knownDocuments: readonly ReminderDocument[] | null = null;
   let hasPrompted = false;
+  let isRunQueued = false;
+  let lastRun = Promise.resolve();
 
-  function showOverdue(documents: ExpiringDocument[]): boolean {
+  async function showOverdue(reminders: OverdueReminder[]): Promise<void> {
     const { dialog, showDialog } = feedbackStore.getState();
-    const sortedDocuments = [...documents].sort(compareByExpiry);
-    const [firstDocument] = sortedDocuments;
-    if (!firstDocument || dialog || signal.aborted) return false;
-    void showDialog(formatOverdueDialog(i18n.t, sortedDocuments, toIsoDate(new Date()))).then((result) => {
-      if (result === 'confirm') openDocument(firstDocument.id);
-    });
-    return true;
+    const documents = [...new Set(reminders.map(({ document }) => document))].sort(compareByExpiry);
+    const [firstDocument] = documents;
+    if (!firstDocument || dialog || signal.aborted) return;
+    const result = await showDialog(formatOverdueDialog(i18n.t, documents, toIsoDate(new Date())));
+    for (const { id } of reminders) acknowledgedIds.add(id);
+    if (result === 'confirm') openDocument(firstDocument.id);
   }
 
   async function refreshPermission(): Promise<ReminderPermission> {
@@ -58,21 +58,25 @@ export function createReminderScheduler(dependencies: SchedulerDependencies): Re
   }
 
   async function runReconciliation(): Promise<void> {
+    isRunQueued = false;
     const permission = await refreshPermission();
     if (knownDocuments === null || signal.aborted) return;
-    await reconcileReminders({
+    const overdueReminders = await reconcileReminders({
       schedule,
       documents: knownDocuments,
       now: new Date(),
       canSchedule: permission === 'granted' || !service.requiresPermission,
       formatContent: (reminder) => formatNotification(i18n.t, reminder),
-      showOverdue,
+      acknowledgedIds,
     });
+    void showOverdue(overdueReminders);
   }
 
   function queueReconciliation(): void {
     // A queued run reads the latest state when it starts. A failed run is repeated by the next trigger.
-    if (runSerially.pendingCount === 0) runSerially(runReconciliation).catch(console.warn);
+    if (isRunQueued) return;
+    isRunQueued = true;
+    lastRun = lastRun.then(runReconciliation).catch(console.warn);
   }
 
   async function promptForPermission(): Promise<void> {
@@ -85,7 +89,7 @@ export function createReminderScheduler(dependencies: SchedulerDependencies): Re
     if (state === 'active') queueReconciliation();
   });
   const unsubscribeFeedback = feedbackStore.subscribe(({ dialog }, previousState) => {
-    // An open dialog defers `showOverdue`.
+    // The closed dialog either acknowledged overdue reminders or deferred them.
     if (previousState.dialog && !dialog) queueReconciliation();
   });
   i18n.on('languageChanged', queueReconciliation);
@@ -104,6 +108,6 @@ export function createReminderScheduler(dependencies: SchedulerDependencies): Re
     },
     requestPermission: () => void promptForPermission().catch(console.warn).then(queueReconciliation),
     openSettings: service.openSettings,
-    cancelAll: () => runSerially(schedule.clearReminders),
+    cancelAll: () => lastRun.then(schedule.clearReminders),
   };
 }

@@ -13,6 +13,12 @@ export interface ExpiringDocument extends ReminderDocument {
   expiryDate: IsoDate;
 }
 
+/** A reminder that is due and that the system has not delivered. */
+export interface OverdueReminder {
+  id: string;
+  document: ExpiringDocument;
+}
+
 interface ReconcileOptions {
   schedule: ReminderSchedule;
   documents: readonly ReminderDocument[];
@@ -20,8 +26,8 @@ interface ReconcileOptions {
   /** When false, obsolete reminders are cancelled and none is added. */
   canSchedule: boolean;
   formatContent: (reminder: DatedReminder<ExpiringDocument>) => Pick<Reminder, 'title' | 'body'>;
-  /** Receives the documents with a due, undelivered reminder. Returning false leaves those pending. */
-  showOverdue: (documents: ExpiringDocument[]) => boolean;
+  /** Ids of the overdue reminders that the user has seen in the app. */
+  acknowledgedIds: ReadonlySet<string>;
 }
 
 function hasExpiryDate(document: ReminderDocument): document is ExpiringDocument {
@@ -32,9 +38,12 @@ function getReminderId({ document, date }: DatedReminder<ExpiringDocument>): str
   return `${document.id}:${date}`;
 }
 
-/** Makes `schedule` match the plan for `documents`, writing only the differences. */
-export async function reconcileReminders(options: ReconcileOptions): Promise<void> {
-  const { schedule, documents, now, canSchedule, formatContent, showOverdue } = options;
+/**
+ * Makes `schedule` match the plan for `documents`, writing only the differences. Resolves to the overdue
+ * reminders, which stay pending until they are acknowledged.
+ */
+export async function reconcileReminders(options: ReconcileOptions): Promise<OverdueReminder[]> {
+  const { schedule, documents, now, canSchedule, formatContent, acknowledgedIds } = options;
   const { upcoming, elapsed } = planReminders(documents.filter(hasExpiryDate), now);
   const pendingById = new Map((await schedule.listPending()).map((reminder) => [reminder.id, reminder]));
   const plannedReminders = upcoming.map((reminder): Reminder => ({
@@ -50,18 +59,17 @@ export async function reconcileReminders(options: ReconcileOptions): Promise<voi
   );
 
   // A browser delivers nothing, Android defers inexact alarms, and a time zone change can skip 09:00.
-  const overdueReminders = elapsed.filter((reminder) => pendingById.has(getReminderId(reminder)));
-  const overdueDocuments = [...new Set(overdueReminders.map(({ document }) => document))];
-  if (overdueDocuments.length > 0 && !showOverdue(overdueDocuments)) {
-    for (const reminder of overdueReminders) retainedIds.add(getReminderId(reminder));
-  }
+  const overdueReminders = elapsed
+    .map((reminder) => ({ id: getReminderId(reminder), document: reminder.document }))
+    .filter(({ id }) => pendingById.has(id) && !acknowledgedIds.has(id));
+  for (const { id } of overdueReminders) retainedIds.add(id);
 
   // Cancelling first keeps the count under the system's limit.
   for (const id of pendingById.keys()) {
     if (!retainedIds.has(id)) await schedule.cancelReminder(id);
   }
-  if (!canSchedule) return;
   for (const reminder of plannedReminders) {
-    if (!retainedIds.has(reminder.id)) await schedule.scheduleReminder(reminder);
+    if (canSchedule && !retainedIds.has(reminder.id)) await schedule.scheduleReminder(reminder);
   }
+  return overdueReminders;
 }

@@ -191,6 +191,15 @@ describe('a due reminder', () => {
     expect(feedbackStore.getState().dialog).toBeNull();
   });
 
+  test('is shown again when the app closed before the user dismissed it', async () => {
+    await enterForeground();
+    controller.abort();
+    feedbackStore = createFeedbackStore();
+    startScheduler();
+    await reconcileDocuments([PASSPORT]);
+    expect(feedbackStore.getState().dialog.title).toBe('Expiry reminder');
+  });
+
   test('names an expired document once when both of its reminders were missed', async () => {
     jest.setSystemTime(new Date('2027-07-05T12:00:00'));
     await enterForeground();
