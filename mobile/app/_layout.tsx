@@ -1,7 +1,10 @@
 import { AppShell } from '@/components/navigation/AppShell';
+import { ScreenFailure } from '@/components/navigation/ScreenFailure';
 import { useSessionState } from '@/hooks/auth/useSessionState';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+
+export { ScreenFailure as ErrorBoundary };
 
 export default function RootLayout(): ReactElement {
   const { session } = useSessionState();

@@ -18,6 +18,7 @@ export const common = {
     retry: 'Retry',
     save: 'Save',
     saved: 'Saved',
+    screenFailure: 'Check your connection and try again. Everything that you saved is safe.',
   },
   areas: {
     home: 'Home',

@@ -1,0 +1,3 @@
+export function reloadScreen(remountScreen: () => Promise<void>): void {
+  void remountScreen();
+}
