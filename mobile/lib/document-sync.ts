@@ -94,6 +94,7 @@ export async function startDocumentSync(
 
   function resumeTransfers(): void {
     outbox.requestSync();
+    fileCache.abortHeldDownloads();
     handleDataChange();
     void queryClient.refetchQueries({
       queryKey: [FILE_KEY_PREFIX],

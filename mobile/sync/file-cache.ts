@@ -15,6 +15,8 @@ export interface FileCache {
   storeUploadedFile: (file: RemoteFile, localUri: string) => Promise<void>;
   /** Deletes every other file, and downloads the missing ones in the background, in order. */
   mirrorFiles: (files: RemoteFile[]) => void;
+  /** Rejects the downloads in flight with `scans_held`, if scans are held. */
+  abortHeldDownloads: () => void;
   downloadStore: StoreApi<{ missingBytes: number }>;
 }
 
@@ -48,10 +50,15 @@ export function createFileCache({
   const displayedUploadUrls = new Set<string>();
   const mirrorLoop = createRetryLoop(runMirrorPass, signal);
   let mirroredFiles: RemoteFile[] = [];
+  let holdController = new AbortController();
 
   async function transferFile(file: Omit<RemoteFile, 'byteSize'>): Promise<void> {
     if (areScansHeld()) throw new DeviceError('scans_held');
-    await files.writeFile(getCacheName(file), await api.downloadFile(file.url));
+    const holdSignal = holdController.signal;
+    const content = await api.downloadFile(file.url, { signal: holdSignal }).catch((error: unknown) => {
+      throw holdSignal.aborted ? new DeviceError('scans_held') : error;
+    });
+    await files.writeFile(getCacheName(file), content);
     // Sign-out may have cleared the store while the write was in flight.
     if (signal.aborted) await files.deleteFile(getCacheName(file));
   }
@@ -116,6 +123,11 @@ export function createFileCache({
     storeUploadedFile: async (file, localUri) => {
       // Without the copy, the next mirror pass downloads the file.
       if (!signal.aborted) await files.copyFile(getUploadName(file), localUri).catch(console.warn);
+    },
+    abortHeldDownloads: () => {
+      if (!areScansHeld()) return;
+      holdController.abort();
+      holdController = new AbortController();
     },
     mirrorFiles: (remoteFiles) => {
       mirroredFiles = remoteFiles;

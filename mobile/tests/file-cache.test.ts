@@ -8,13 +8,14 @@ const SERVER_BYTES = new Uint8Array([2]);
 let fileSystem;
 let files;
 
-function openFileCache() {
+function openFileCache(overrides = {}) {
   return createFileCache({
     api: { downloadFile: async () => ({ bytes: SERVER_BYTES, contentType: 'image/jpeg' }) },
     files,
     signal: new AbortController().signal,
     areScansHeld: () => false,
     canPrefetch: () => false,
+    ...overrides,
   });
 }
 
@@ -49,4 +50,18 @@ test("the next launch keeps only the server's copy of a downloaded scan", async 
   await runMirrorPass(openFileCache());
   const uris = await Promise.all((await files.listFileNames()).map(files.findFileUri));
   expect(uris.map((uri) => fileSystem.get(uri))).toEqual([SERVER_BYTES]);
+});
+
+test('holding scans aborts a download in flight', async () => {
+  const areScansHeld = jest.fn(() => false);
+  const downloadFile = jest.fn(
+    (_url, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+  );
+  const fileCache = openFileCache({ api: { downloadFile }, areScansHeld });
+  const download = fileCache.loadFileUri(SCAN.url);
+  await waitFor(() => expect(downloadFile).toHaveBeenCalled());
+
+  areScansHeld.mockReturnValue(true);
+  fileCache.abortHeldDownloads();
+  await expect(download).rejects.toMatchObject({ code: 'scans_held' });
 });
