@@ -37,6 +37,8 @@ export function createDocumentCache({
   }
 
   async function publishChange(change: DocumentChange): Promise<void> {
+    // Without a list to hold it, the document would vanish from the screen when the outbox forgets it.
+    if (!queryClient.getQueryData(queryKey)) await queryClient.fetchQuery(queries.documents);
     applyChange(change);
     channel.postMessage(JSON.stringify(change));
     await waitForCacheWrites();

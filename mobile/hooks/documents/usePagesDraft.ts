@@ -76,6 +76,8 @@ export function usePagesDraft(savedPages: ViewableFile[]): PagesDraft {
       setManualOrder(order);
     },
     markSaved: (savedChanges) => {
+      for (const { uri } of savedChanges.addedPages)
+        device.media.deleteTemporaryFile(uri).catch(console.warn);
       setAddedPages((latestPages) => latestPages.filter((page) => !savedChanges.addedPages.includes(page)));
       setRemovedPageIds((latestIds) => latestIds.filter((id) => !savedChanges.removedPageIds.includes(id)));
       setManualOrder((latestOrder) => (latestOrder === manualOrder ? null : latestOrder));
