@@ -49,6 +49,22 @@ export const ERROR_MESSAGES = {
   upload_offset_conflict: 'This scan is already being sent. Try again.',
   upload_limit: `${LIMITS.unfinishedUploadsPerSeafarer} scans are already partly sent. This one must wait for them.`,
 
+  join_code_unknown: 'No company has this code. Check it with the company.',
+  already_member: 'You have already joined this company.',
+  already_requested: 'You have already asked to join this company.',
+  default_account_required: 'The default account cannot be left.',
+  status_changed: 'This has changed in the meantime and can no longer be done.',
+  company_not_approved: 'Your company has to be approved before it can do this.',
+  last_admin: 'A company needs at least one admin. Make someone else an admin first.',
+  invitation_invalid: 'This invitation has expired, has been used, or is for another e-mail address.',
+
+  job_description_too_long: `Use ${LIMITS.jobDescriptionLength} characters or fewer for the description.`,
+  invalid_duration: `Enter a number of months from 1 to ${LIMITS.jobDurationMonths}.`,
+  invalid_pay: 'Enter a whole amount, such as 4,200.',
+  invalid_currency: 'Enter a three-letter currency code, such as USD.',
+  job_closed: 'This job is closed.',
+  already_applied: 'You have already applied for this job.',
+
   validation_failed: 'Some fields need correcting.',
   malformed_request: 'The request body could not be read.',
   body_too_large: `The request is larger than ${LIMITS.jsonBodyBytes / MEBIBYTE} MB.`,

@@ -17,6 +17,10 @@ export const LIMITS = {
   summaryLength: 2000,
   languageCount: 20,
   alertLeadDays: 365,
+  jobDescriptionLength: 4000,
+  jobDurationMonths: 36,
+  bulkItemCount: 200,
+  listPageSize: 50,
 } as const;
 
 export const IMAGE_ENCODING = { maxEdgePixels: 3000, jpegQuality: 0.85, photoEdgePixels: 800 } as const;

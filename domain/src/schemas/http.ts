@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import type { ErrorBody, FieldErrors } from '../errors';
+import { ERROR_MESSAGES, type ErrorBody, type FieldErrors } from '../errors';
+import { LIMITS } from '../limits';
+import { idField } from './fields';
 
 export interface ListPage<Item> {
   items: Item[];
@@ -24,3 +26,18 @@ export function toFieldErrors(error: z.ZodError): FieldErrors {
   for (const issue of error.issues) fieldErrors[issue.path.join('.') || 'body'] ??= issue.message;
   return fieldErrors;
 }
+
+/** `cursor` is the `nextCursor` of the previous page. */
+export const pageQuerySchema = z.object({
+  cursor: z.base64url(ERROR_MESSAGES.invalid_value).max(2000).optional(),
+});
+export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export const bulkIdsField = z
+  .array(idField)
+  .min(1, ERROR_MESSAGES.required)
+  .max(LIMITS.bulkItemCount, `Select ${LIMITS.bulkItemCount} or fewer at a time.`);
+
+/** `skippedIds` were not found, or had changed so that the action no longer applied. */
+export const bulkResultSchema = z.object({ updatedIds: z.array(z.uuid()), skippedIds: z.array(z.uuid()) });
+export type BulkResult = z.output<typeof bulkResultSchema>;

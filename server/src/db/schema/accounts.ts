@@ -1,4 +1,4 @@
-import { MEMBERSHIP_STATUSES } from '@berthbook/domain/schemas/membership';
+import { MEMBERSHIP_STATUSES } from '@berthbook/domain/rules/membership-steps';
 import { sql } from 'drizzle-orm';
 import { boolean, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp, NOW } from './columns';

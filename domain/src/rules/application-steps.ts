@@ -1,0 +1,21 @@
+export const APPLICATION_STATUSES = ['submitted', 'viewed', 'shortlisted', 'rejected', 'withdrawn'] as const;
+export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
+
+export const OPEN_APPLICATION_STATUSES: ApplicationStatus[] = ['submitted', 'viewed', 'shortlisted'];
+
+const APPLICATION_STEPS = {
+  view: { from: ['submitted'], to: 'viewed' },
+  shortlist: { from: ['submitted', 'viewed'], to: 'shortlisted' },
+  reject: { from: OPEN_APPLICATION_STATUSES, to: 'rejected' },
+  withdraw: { from: OPEN_APPLICATION_STATUSES, to: 'withdrawn' },
+} satisfies Record<string, { from: ApplicationStatus[]; to: ApplicationStatus }>;
+export type ApplicationStep = keyof typeof APPLICATION_STEPS;
+
+/** Null when `step` is not allowed from `status`. */
+export function getNextApplicationStatus(
+  status: ApplicationStatus,
+  step: ApplicationStep,
+): ApplicationStatus | null {
+  const { from, to } = APPLICATION_STEPS[step];
+  return from.some((allowedStatus) => allowedStatus === status) ? to : null;
+}
