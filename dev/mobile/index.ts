@@ -7,6 +7,8 @@ import { File } from 'expo-file-system';
 import { createMemoryBackend } from '../stand-ins/memory-backend/memory-backend';
 import { getDevServerUrl } from './dev-server-url';
 
+const ACTIVATION_INTERVAL_MS = 10_000;
+
 /** The real monitor probes a health URL, which the memory backend does not have. */
 const alwaysOnlineMonitor: NetworkMonitor = {
   subscribe(listener) {
@@ -22,6 +24,7 @@ function createDevServices(): Services {
     generateId: randomUUID,
     readLocalFile: (uri) => new File(uri).bytes(),
   });
+  setInterval(backend.activateMemberships, ACTIVATION_INTERVAL_MS);
   return { ...createServices(backend), network: alwaysOnlineMonitor };
 }
 

@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { CachedQuery, ListQuery } from './queries';
+import { JOB_KEY_PREFIX, type CachedQuery, type ListQuery, type Queries } from './queries';
 
 /** Applies a write that the server confirmed. A fetch that started before it is restarted, or it would undo it. */
 export function updateCachedData<Data>(
@@ -40,4 +40,16 @@ export function removeCachedItem<Item extends { id: string }>(
   itemId: string,
 ): void {
   updateCachedItems(queryClient, query, (items) => items.filter(({ id }) => id !== itemId));
+}
+
+/** A change to a membership or an application can change all three lists. */
+export function refreshHiringQueries(queryClient: QueryClient, queries: Queries): void {
+  for (const queryKey of [
+    queries.memberships.queryKey,
+    queries.jobs.queryKey,
+    queries.applications.queryKey,
+    [JOB_KEY_PREFIX],
+  ]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }

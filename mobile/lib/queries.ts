@@ -1,7 +1,9 @@
 import type { VersionedList } from '@berthbook/client/http-client';
 import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
+import type { Application } from '@berthbook/domain/schemas/application';
 import type { Assignment } from '@berthbook/domain/schemas/assignment';
 import type { DocumentRecord } from '@berthbook/domain/schemas/document';
+import type { Job } from '@berthbook/domain/schemas/job';
 import type { Membership } from '@berthbook/domain/schemas/membership';
 import type { Profile } from '@berthbook/domain/schemas/profile';
 import type { QueryClient } from '@tanstack/react-query';
@@ -19,11 +21,14 @@ export interface Queries {
   documents: ListQuery<DocumentRecord>;
   assignments: ListQuery<Assignment>;
   memberships: ListQuery<Membership>;
+  jobs: ListQuery<Job>;
+  applications: ListQuery<Application>;
 }
 
 /** Queries whose key starts with this are written to the device. */
 export const PERSISTED_KEY_PREFIX = 'persisted';
 export const FILE_KEY_PREFIX = 'file';
+export const JOB_KEY_PREFIX = 'job';
 
 /** Passing the cached list lets the server answer 304. */
 function defineListQuery<Item>(
@@ -40,5 +45,7 @@ export function createQueries(api: SeafarerApi): Queries {
     documents: defineListQuery('documents', api.listDocuments),
     assignments: defineListQuery('assignments', api.listAssignments),
     memberships: defineListQuery('memberships', api.listMemberships),
+    jobs: defineListQuery('jobs', api.listJobs),
+    applications: defineListQuery('applications', api.listApplications),
   };
 }

@@ -43,3 +43,5 @@ jest.mock('react-native-nitro-image', () => ({
 }));
 
 jest.mock('react-native-pdf', () => ({ __esModule: true, default: jest.fn(() => null) }));
+
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));

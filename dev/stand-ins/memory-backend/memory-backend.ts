@@ -14,18 +14,22 @@ import {
 import { createApiError, parseRequest } from './api-errors';
 import type { BackendPlatform } from './backend-platform';
 import { guardCalls } from './guard-calls';
+import { createMemoryHiring, type MemoryHiring } from './hiring-api';
 import { createUserApi, type UserApi } from './user-api';
 
 const UNREGISTERED_USER_NAME = 'Sample Seafarer';
 
 interface Seafarer {
   user: User;
-  api: UserApi;
+  api: UserApi & MemoryHiring['api'];
+  activateMembership: () => void;
 }
 
 interface MemoryBackend {
   serverUrl: string;
   createApi: (connection: Omit<Connection, 'serverUrl'>) => SeafarerApi;
+  /** Accepts every pending request to join the sample company. */
+  activateMemberships: () => void;
 }
 
 /** Logs in any e-mail address with any password of the minimum length. Its state ends with the process. */
@@ -33,16 +37,21 @@ export function createMemoryBackend(platform: BackendPlatform): MemoryBackend {
   const seafarersByEmail = new Map<string, Seafarer>();
   const seafarersByToken = new Map<string, Seafarer>();
   // Supplies only the method names for a connection without a session: its guard rejects every call.
-  const anonymousApi = createUserApi('', '', platform);
+  const anonymousApi = buildSeafarer('', '').api;
 
-  function createSeafarer(email: string, fullName: string): Seafarer {
+  function buildSeafarer(email: string, fullName: string): Seafarer {
     const user = {
       id: platform.generateId(),
       email,
       createdAt: new Date().toISOString(),
       deletionRequestedAt: null,
     };
-    const seafarer = { user, api: createUserApi(user.id, fullName, platform) };
+    const { api, activateMembership } = createMemoryHiring(user.id, platform.generateId);
+    return { user, api: { ...createUserApi(user.id, fullName, platform), ...api }, activateMembership };
+  }
+
+  function createSeafarer(email: string, fullName: string): Seafarer {
+    const seafarer = buildSeafarer(email, fullName);
     seafarersByEmail.set(email, seafarer);
     return seafarer;
   }
@@ -69,6 +78,7 @@ export function createMemoryBackend(platform: BackendPlatform): MemoryBackend {
 
   return {
     serverUrl: '',
+    activateMemberships: () => seafarersByEmail.forEach((seafarer) => seafarer.activateMembership()),
 
     createApi({ token = '', signal, onUnauthorized }) {
       function assertAuthorized(): void {

@@ -1,36 +1,24 @@
 import type { AuthApi } from '@berthbook/client/seafarer/auth-api';
+import type { HiringApi } from '@berthbook/client/seafarer/hiring-api';
 import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
 import { toIsoDate } from '@berthbook/domain/dates/iso-date';
 import { ERROR_MESSAGES } from '@berthbook/domain/errors';
 import { conflictsWithOpenAssignment } from '@berthbook/domain/rules/service-spans';
 import { assignmentFieldsSchema } from '@berthbook/domain/schemas/assignment';
-import type { Membership } from '@berthbook/domain/schemas/membership';
 import { createProfileUpdateSchema, type Profile } from '@berthbook/domain/schemas/profile';
 import { createApiError, parseRequest, rejectUnsupportedCall } from './api-errors';
 import type { BackendPlatform } from './backend-platform';
 import { createDocumentsApi } from './documents-api';
 import { applyUpdate, createRecordTable } from './record-table';
 
-export type UserApi = Omit<SeafarerApi, keyof AuthApi>;
-
-const DEFAULT_ACCOUNT = {
-  accountId: '00000000-0000-4000-8000-000000000001',
-  accountName: 'Berthbook Community',
-  isDefault: true,
-};
+export type UserApi = Omit<SeafarerApi, keyof AuthApi | keyof HiringApi>;
 const profileUpdateSchema = createProfileUpdateSchema(() => toIsoDate(new Date()));
 
 /** Holds one user's records and serves the calls that need a session. */
 export function createUserApi(userId: string, fullName: string, platform: BackendPlatform): UserApi {
   const { generateId } = platform;
   const createdAt = new Date().toISOString();
-  const membership: Membership = {
-    ...DEFAULT_ACCOUNT,
-    id: generateId(),
-    userId,
-    status: 'active',
-    joinedAt: createdAt,
-  };
+
   let profile: Profile = {
     userId,
     fullName,
@@ -71,7 +59,5 @@ export function createUserApi(userId: string, fullName: string, platform: Backen
     createAssignment: assignments.createRecord,
     updateAssignment: assignments.updateRecord,
     deleteAssignment: assignments.deleteRecord,
-
-    listMemberships: async () => ({ items: [membership], nextCursor: null }),
   };
 }

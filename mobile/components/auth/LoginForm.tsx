@@ -10,14 +10,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OwnDeviceField } from './OwnDeviceField';
+import { PortalLink } from './PortalLink';
 
 export function LoginForm(): ReactElement {
   const { t } = useTranslation();
-  const { signOutReason } = useSessionState();
+  const { signOutReason, pendingHrefs } = useSessionState();
   const { form, submission } = useLoginForm();
   return (
     <>
       {signOutReason === 'expired' && <Banner severity="warning" message={t('auth.sessionExpired')} />}
+      {pendingHrefs.length > 0 && <Banner severity="info" message={t('auth.continueAfterSignIn')} />}
       <EmailField
         control={form.control}
         name="email"
@@ -39,6 +41,7 @@ export function LoginForm(): ReactElement {
           {t('auth.registerPrompt')}
         </Text>
         <Button variant="secondary" label={t('auth.register')} href="/register" />
+        <PortalLink />
       </View>
     </>
   );

@@ -2,7 +2,7 @@ import { DocumentStatusBadge } from '@/components/documents/DocumentStatusBadge'
 import { ExpiryText } from '@/components/documents/ExpiryText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { IconLine } from '@/components/ui/IconLine';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import type { DocumentView } from '@/sync/outbox/document-view';
@@ -30,12 +30,7 @@ export function ExpiringDocumentsCard({ documents }: { documents: DocumentView[]
         </>
       )}
       {documents.length > 0 && expiringDocuments.length === 0 && (
-        <View className="flex-row items-center gap-2">
-          <Icon icon={CircleCheck} color="success" />
-          <Text variant="detail" className="flex-1">
-            {t('home.nothingExpiring')}
-          </Text>
-        </View>
+        <IconLine icon={CircleCheck} color="success" text={t('home.nothingExpiring')} />
       )}
       {expiringDocuments.slice(0, COLLAPSED_ROW_COUNT).map((document) => (
         <CardRow key={document.id} href={`/documents/${document.id}`}>

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
@@ -11,7 +12,12 @@ export interface BadgeStyle {
   tone: Tone;
 }
 
-export function Badge({ label, icon, tone }: BadgeStyle & { label: string }): ReactElement {
+/** The defaults cover a status that a newer server has added. */
+export function Badge({
+  label,
+  icon = Info,
+  tone = 'muted',
+}: Partial<BadgeStyle> & { label: string }): ReactElement {
   return (
     <View
       className={mergeClasses(

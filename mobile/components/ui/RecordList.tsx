@@ -12,6 +12,7 @@ interface RecordListProps<Item> {
   onRefresh: () => Promise<unknown>;
   emptyState: ReactNode;
   header?: ReactNode;
+  onEndReached?: () => void;
 }
 
 export function RecordList<Item extends { id: string }>({
@@ -20,11 +21,13 @@ export function RecordList<Item extends { id: string }>({
   onRefresh,
   emptyState,
   header,
+  onEndReached,
 }: RecordListProps<Item>): ReactElement {
   return (
     <FlashList
       {...usePullToRefresh(onRefresh)}
       data={items}
+      onEndReached={onEndReached}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       // Enabled, it would scroll an item that was added at the top out of view.

@@ -1,8 +1,11 @@
 import type { QueryState } from '@/hooks/query-state';
 import { useListQuery } from '@/hooks/useListQuery';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useSessionScope } from '@/lib/session-context';
 import type { Membership } from '@berthbook/domain/schemas/membership';
 
 export function useMemberships(): QueryState<Membership[]> {
-  return useListQuery(useSessionScope().queries.memberships);
+  const { queries } = useSessionScope();
+  useRefetchOnFocus(queries.memberships);
+  return useListQuery(queries.memberships);
 }

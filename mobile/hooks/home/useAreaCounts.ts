@@ -1,12 +1,16 @@
 import { useMemberships } from '@/hooks/accounts/useMemberships';
 import { useAssignments } from '@/hooks/assignments/useAssignments';
 import { useDocuments } from '@/hooks/documents/useDocuments';
+import { useSessionScope } from '@/lib/session-context';
+import { useQuery } from '@tanstack/react-query';
 
 /** The figure on each of Home's tiles, by area name; undefined while it is unknown. */
-export function useAreaCounts(): Record<string, number | undefined> {
+export function useAreaCounts(): Record<string, number | string | undefined> {
+  const jobList = useQuery(useSessionScope().queries.jobs).data;
   return {
     accounts: useMemberships().data?.filter(({ status }) => status !== 'left').length,
     documents: useDocuments().data?.length,
     assignments: useAssignments().data?.length,
+    jobs: jobList?.nextCursor ? `${jobList.items.length}+` : jobList?.items.length,
   };
 }

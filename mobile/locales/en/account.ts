@@ -13,6 +13,8 @@ export const account = {
     acceptTerms: 'I accept the terms of use and the privacy notice',
     createAccount: 'Create account',
     backToSignIn: 'Back to sign in',
+    companyPortal: 'Hiring crew? Open the company portal',
+    continueAfterSignIn: 'Sign in or register, and we will take you on to the company that invited you.',
     sessionExpired: 'You have been signed out. Sign in again to continue.',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',

@@ -1,0 +1,41 @@
+import { ActionButton } from '@/components/ui/ActionButton';
+import { Button } from '@/components/ui/Button';
+import { IconLine } from '@/components/ui/IconLine';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useMemberships } from '@/hooks/accounts/useMemberships';
+import { useAssignments } from '@/hooks/assignments/useAssignments';
+import { useDocuments } from '@/hooks/documents/useDocuments';
+import { useApplyToJob } from '@/hooks/jobs/useApplications';
+import type { Job } from '@berthbook/domain/schemas/job';
+import FileBadge from 'lucide-react-native/icons/file-badge';
+import Ship from 'lucide-react-native/icons/ship';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+export function ApplySheet({ job, onClose }: { job: Job; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { accountId, accountName } = job;
+  const isMember = useMemberships().data?.some(
+    (membership) => membership.accountId === accountId && membership.status === 'active',
+  );
+  const documentCount = useDocuments().data?.length ?? 0;
+  const assignmentCount = useAssignments().data?.length ?? 0;
+
+  return (
+    <Sheet title={t('applications.confirmTitle', { jobTitle: job.title })} onClose={onClose}>
+      <Text variant="detail">
+        {t(isMember ? 'applications.sharedWithMember' : 'applications.sharedOnAdmission', { accountName })}
+      </Text>
+      <View className="gap-2 bg-inset p-3">
+        <IconLine icon={UserRound} text={t('applications.sharedProfile')} />
+        <IconLine icon={FileBadge} text={t('applications.sharedDocuments', { count: documentCount })} />
+        <IconLine icon={Ship} text={t('applications.sharedAssignments', { count: assignmentCount })} />
+      </View>
+      <ActionButton className="min-h-14" label={t('applications.send')} action={useApplyToJob(job.id)} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}

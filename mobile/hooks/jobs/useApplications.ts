@@ -1,0 +1,50 @@
+import type { QueryState } from '@/hooks/query-state';
+import { useAction, type Action } from '@/hooks/useAction';
+import { useListQuery } from '@/hooks/useListQuery';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+import { refreshHiringQueries, upsertCachedItem } from '@/lib/cache-updates';
+import { useSessionScope } from '@/lib/session-context';
+import type { DialogContent } from '@/store/feedback-store';
+import type { Application } from '@berthbook/domain/schemas/application';
+import { useTranslation } from 'react-i18next';
+
+export function useApplications(): QueryState<Application[]> {
+  const { queries } = useSessionScope();
+  useRefetchOnFocus(queries.applications);
+  return useListQuery(queries.applications);
+}
+
+export function useJobApplication(jobId: string): Application | undefined {
+  return useListQuery(useSessionScope().queries.applications).data?.find(
+    (application) => application.jobId === jobId,
+  );
+}
+
+/** Refreshes after a refusal too, which means that the job or the application changed elsewhere. */
+function useApplicationAction(sendRequest: () => Promise<Application>, confirmation?: DialogContent): Action {
+  const { device, queryClient, queries } = useSessionScope();
+  return useAction(async () => {
+    try {
+      upsertCachedItem(queryClient, queries.applications, await sendRequest());
+      device.haptics.playLightImpact();
+    } finally {
+      refreshHiringQueries(queryClient, queries);
+    }
+  }, confirmation);
+}
+
+export function useApplyToJob(jobId: string): Action {
+  const { api } = useSessionScope();
+  return useApplicationAction(() => api.applyToJob(jobId));
+}
+
+export function useWithdrawApplication({ id, jobTitle }: Application): Action {
+  const { t } = useTranslation();
+  const { api } = useSessionScope();
+  return useApplicationAction(() => api.withdrawApplication(id), {
+    title: t('applications.withdrawTitle'),
+    message: t('applications.withdrawMessage', { jobTitle }),
+    confirmLabel: t('applications.withdraw'),
+    isDestructive: true,
+  });
+}
