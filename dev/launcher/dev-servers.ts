@@ -5,19 +5,24 @@ import type { Settings } from '@berthbook/server/settings';
 import getPort from 'get-port';
 import { pino } from 'pino';
 import { seedDatabase } from '../seed/seed-database';
+import { createAutomaticOperator } from '../stand-ins/automatic-operator';
+import { consoleMailer } from '../stand-ins/console-mailer';
 import { createDatabaseIfMissing } from './dev-database';
 import { readDevSettings } from './dev-settings';
 import { spawnExpo, stopExpo, waitUntilExpoResponds } from './expo-server';
 import { startGateway } from './gateway';
 import { LaunchError } from './launch-error';
+import { startPortalServer } from './portal-server';
 import { formatStartupMessage } from './startup-message';
 
 async function startApiServer(settings: Settings): Promise<RunningServer> {
   await createDatabaseIfMissing(settings.DATABASE_URL);
-  return startServer(
+  const mailer = createAutomaticOperator(consoleMailer, async () => (await apiServer).services);
+  const apiServer: Promise<RunningServer> = startServer(
     { ...settings, HOST: '127.0.0.1', PORT: 0 },
-    { storage: createDiskStorage(settings.STORAGE_DIR), logger: pino({ level: 'warn' }) },
+    { storage: createDiskStorage(settings.STORAGE_DIR), mailer, logger: pino({ level: 'warn' }) },
   );
+  return apiServer;
 }
 
 /** The listeners stay attached because Ctrl-C arrives twice: from the terminal and from npm. */
@@ -33,7 +38,10 @@ export async function runDevServers(): Promise<void> {
     const apiServer = await startApiServer(settings);
     cleanupStack.push(apiServer.close);
     const shutdownSignal = waitForShutdownSignal();
-    await seedDatabase(apiServer);
+    const companies = await seedDatabase(apiServer);
+
+    const portalServer = await startPortalServer();
+    cleanupStack.push(portalServer.close);
 
     const expoPort = await getPort();
     const expoUrl = `http://localhost:${expoPort}`;
@@ -41,6 +49,7 @@ export async function runDevServers(): Promise<void> {
       host: settings.HOST,
       port: settings.PORT,
       apiUrl: apiServer.url,
+      portalUrl: portalServer.url,
       expoUrl,
     });
     cleanupStack.push(() => gateway.close().closeAllConnections());
@@ -48,7 +57,7 @@ export async function runDevServers(): Promise<void> {
     const expoProcess = spawnExpo(expoPort);
     cleanupStack.push(() => stopExpo(expoProcess));
     const expoFailure = waitUntilExpoResponds(expoProcess, expoUrl).then(async () => {
-      console.log(formatStartupMessage(settings));
+      console.log(formatStartupMessage(settings, companies));
       await once(expoProcess, 'exit');
       throw new LaunchError("Expo's dev server exited. See its output above.");
     });

@@ -10,5 +10,9 @@ export function readDevSettings(environment: NodeJS.ProcessEnv): Settings {
     // All interfaces, so that a development build on a phone can connect over the LAN.
     HOST: environment.HOST || '0.0.0.0',
     PORT: port,
+    // Never contacted: the dev entry hands in a mailer that prints.
+    SMTP_URL: 'smtp://localhost',
+    MAIL_FROM: 'no-reply@example.com',
+    OPERATOR_EMAIL: 'operator@example.com',
   });
 }

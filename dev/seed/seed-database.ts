@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { hasErrorCode } from '@berthbook/client/api-error';
 import { createSeafarerApi, type SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
 import { toIsoDate, type IsoDate } from '@berthbook/domain/dates/iso-date';
+import type { Company } from '@berthbook/domain/schemas/company';
 import type { DocumentFields } from '@berthbook/domain/schemas/document';
 import type { RunningServer } from '@berthbook/server/server';
 import { buildAssignments, buildDocuments, buildProfile, SEAFARER_NAME } from './seafarer-career';
+import { seedHiring } from './seed-hiring';
 import { renderPortrait, renderSpecimenScan } from './specimen-images';
 import { SEAFARER_LOGIN, VISITOR_LOGIN, type TestLogin } from './test-logins';
 
@@ -46,9 +48,11 @@ async function seedCareer(api: SeafarerApi, today: IsoDate): Promise<void> {
   ]);
 }
 
-/** Skips users that already exist, so edits made during development survive a restart. */
-export async function seedDatabase({ url }: RunningServer): Promise<void> {
+/** Returns the seeded companies. Skips what already exists, so edits made during development survive a restart. */
+export async function seedDatabase({ url, services }: RunningServer): Promise<Company[]> {
+  const today = toIsoDate(new Date());
   await registerNewUser(url, 'Noel Newcomer', VISITOR_LOGIN);
   const seafarerApi = await registerNewUser(url, SEAFARER_NAME, SEAFARER_LOGIN);
-  if (seafarerApi) await seedCareer(seafarerApi, toIsoDate(new Date()));
+  if (seafarerApi) await seedCareer(seafarerApi, today);
+  return seedHiring(services, today);
 }

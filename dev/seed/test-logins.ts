@@ -4,7 +4,7 @@ export interface TestLogin {
   password: string;
 }
 
-const TEST_PASSWORD = 'specimen-berth-42';
+export const TEST_PASSWORD = 'specimen-berth-42';
 
 export const SEAFARER_LOGIN: TestLogin = {
   label: 'Seafarer with a full career',
@@ -18,4 +18,16 @@ export const VISITOR_LOGIN: TestLogin = {
   password: TEST_PASSWORD,
 };
 
-export const TEST_LOGINS: TestLogin[] = [SEAFARER_LOGIN, VISITOR_LOGIN];
+export const ADMIN_LOGIN: TestLogin = {
+  label: 'Company admin (portal)',
+  email: 'crewing@example.com',
+  password: TEST_PASSWORD,
+};
+
+export const RECRUITER_LOGIN: TestLogin = {
+  label: 'Company recruiter (portal)',
+  email: 'recruiter@example.com',
+  password: TEST_PASSWORD,
+};
+
+export const TEST_LOGINS: TestLogin[] = [SEAFARER_LOGIN, VISITOR_LOGIN, ADMIN_LOGIN, RECRUITER_LOGIN];

@@ -55,6 +55,7 @@ export const ERROR_MESSAGES = {
   default_account_required: 'The default account cannot be left.',
   status_changed: 'This has changed in the meantime and can no longer be done.',
   company_not_approved: 'Your company has to be approved before it can do this.',
+  already_staff: 'This person is already on your staff.',
   last_admin: 'A company needs at least one admin. Make someone else an admin first.',
   invitation_invalid: 'This invitation has expired, has been used, or is for another e-mail address.',
 

@@ -19,6 +19,7 @@ export const LIMITS = {
   alertLeadDays: 365,
   jobDescriptionLength: 4000,
   jobDurationMonths: 36,
+  staffInvitationDays: 7,
   bulkItemCount: 200,
   listPageSize: 50,
 } as const;

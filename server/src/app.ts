@@ -1,21 +1,32 @@
 import { fileURLToPath } from 'node:url';
-import { SEAFARER_SECURITY_SCHEME } from './core/access';
+import { SECURITY_SCHEMES } from './core/access';
 import { ApiError } from './core/api-error';
 import { createErrorHandler } from './core/http/error-handler';
 import { limitJsonBody, setApiHeaders } from './core/http/middleware';
+import { rejectForeignWrites } from './core/http/origin';
 import { createRouter, type Router } from './core/http/router';
 import { createWebAppRoutes } from './core/http/web-app';
 import type { Services } from './core/services';
+import { createCompanyApplicationRoutes } from './features/applications/company-routes';
+import { createApplicationRoutes } from './features/applications/routes';
 import { createAssignmentRoutes } from './features/assignments/routes';
 import { createAuthRoutes } from './features/auth/routes';
+import { createCompanyRoutes } from './features/companies/routes';
+import { createCrewRoutes } from './features/crew/routes';
 import { createDocumentRoutes } from './features/documents/routes';
 import { createFileRoutes } from './features/files/routes';
 import { createHealthRoutes } from './features/health/routes';
+import { createCompanyJobRoutes } from './features/jobs/company-routes';
+import { createJobRoutes } from './features/jobs/routes';
+import { createCompanyMembershipRoutes } from './features/memberships/company-routes';
 import { createMembershipRoutes } from './features/memberships/routes';
 import { createProfileRoutes } from './features/profile/routes';
+import { createStaffInvitationRoutes } from './features/staff/invitation-routes';
+import { createStaffRoutes } from './features/staff/routes';
 import { createUploadRoutes } from './features/uploads/routes';
 
 const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+const PORTAL_DIRECTORY = fileURLToPath(new URL('../../portal/dist', import.meta.url));
 
 const ROUTE_FACTORIES = [
   createAuthRoutes,
@@ -24,6 +35,15 @@ const ROUTE_FACTORIES = [
   createUploadRoutes,
   createAssignmentRoutes,
   createMembershipRoutes,
+  createJobRoutes,
+  createApplicationRoutes,
+  createCompanyRoutes,
+  createStaffRoutes,
+  createStaffInvitationRoutes,
+  createCompanyMembershipRoutes,
+  createCrewRoutes,
+  createCompanyJobRoutes,
+  createCompanyApplicationRoutes,
   createFileRoutes,
   createHealthRoutes,
 ];
@@ -35,18 +55,19 @@ export function createApp(services: Services): Router {
     c.set('sessionStore', services.sessionStore);
     return next();
   });
+  app.use('/api/company/*', rejectForeignWrites(services.publicUrl));
 
   for (const createRoutes of ROUTE_FACTORIES) app.route('/api', createRoutes(services));
 
-  app.openAPIRegistry.registerComponent('securitySchemes', SEAFARER_SECURITY_SCHEME, {
-    type: 'http',
-    scheme: 'bearer',
-  });
+  for (const [name, scheme] of Object.entries(SECURITY_SCHEMES)) {
+    app.openAPIRegistry.registerComponent('securitySchemes', name, scheme);
+  }
   app.doc31('/api/openapi.json', { openapi: '3.1.0', info: { title: 'Berthbook API', version: '1' } });
 
   app.all('/api/*', () => {
     throw new ApiError('not_found');
   });
+  app.route('/', createWebAppRoutes(PORTAL_DIRECTORY, '/company'));
   app.route('/', createWebAppRoutes(WEB_APP_DIRECTORY));
   return app;
 }

@@ -4,7 +4,8 @@ import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app';
 import { startSweeper } from './core/files/sweeper';
-import { createServices, type Adapters } from './core/services';
+import { createMailQueue, startMailWorker } from './core/mail-queue';
+import { createServices, type Adapters, type Services } from './core/services';
 import { migrateDatabase, type Database } from './db/database';
 import type { Settings } from './settings';
 
@@ -16,6 +17,7 @@ const SHUTDOWN_TIMEOUT_MS = 5_000;
 export interface RunningServer {
   url: string;
   database: Database;
+  services: Services;
   close: () => Promise<void>;
 }
 
@@ -32,8 +34,8 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
 
 /** Migrates the database, then listens. A `PORT` of 0 selects a free port. */
 export async function startServer(settings: Settings, adapters: Adapters): Promise<RunningServer> {
-  const services = createServices(settings.DATABASE_URL, adapters);
-  const { database } = services;
+  const services = createServices(settings, adapters);
+  const { database, taskQueue } = services;
   const app = createApp(services);
   const handleRequest = getRequestListener(app.fetch);
   const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS });
@@ -42,8 +44,12 @@ export async function startServer(settings: Settings, adapters: Adapters): Promi
 
   try {
     await migrateDatabase(database);
+    await taskQueue.start();
+    await createMailQueue(taskQueue);
+    await startMailWorker(services, adapters.mailer);
     await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   } catch (error) {
+    await taskQueue.stop({ graceful: false });
     await database.$client.end();
     throw error;
   }
@@ -51,8 +57,9 @@ export async function startServer(settings: Settings, adapters: Adapters): Promi
 
   async function close(): Promise<void> {
     await Promise.all([closeHttpServer(httpServer), stopSweeper()]);
+    await taskQueue.stop({ timeout: SHUTDOWN_TIMEOUT_MS });
     await database.$client.end();
   }
 
-  return { url: getServerUrl(httpServer), database, close };
+  return { url: getServerUrl(httpServer), database, services, close };
 }

@@ -5,6 +5,9 @@ const REQUIRED_SETTINGS = {
   DATABASE_URL: 'postgres://localhost/berthbook',
   PUBLIC_URL: 'https://example.com',
   STORAGE_DIR: 'files',
+  SMTP_URL: 'smtp://mail.example.com:587',
+  MAIL_FROM: 'Berthbook <no-reply@example.com>',
+  OPERATOR_EMAIL: 'operator@example.com',
 };
 
 test('defaults to loopback and port 3000', () => {
@@ -24,6 +27,9 @@ test('names every missing setting', () => {
 test.each([
   ['DATABASE_URL', 'mysql://localhost'],
   ['PUBLIC_URL', 'example.com'],
+  ['SMTP_URL', 'mail.example.com:587'],
+  ['MAIL_FROM', 'Berthbook'],
+  ['OPERATOR_EMAIL', 'operator'],
   ['PORT', 'http'],
   ['PORT', '70000'],
 ])('names %s when it is %s', (name, value) => {

@@ -8,13 +8,17 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(`must be an integer from 0 to ${MAX_PORT}`).int().min(0).max(MAX_PORT).default(3000),
   STORAGE_DIR: z.string(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'must be an e-mail address, with or without a display name'),
+  OPERATOR_EMAIL: z.email({ pattern: z.regexes.html5Email, error: 'must be an e-mail address' }),
 });
 export type Settings = z.output<typeof settingsSchema>;
+type Environment = Record<string, string | undefined>;
 
 /** An empty variable counts as unset. The error names each invalid variable but not its value, which may be secret. */
-export function parseSettings(environment: Record<string, string | undefined>): Settings {
+function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = settingsSchema.safeParse(variables);
+  const result = schema.safeParse(variables);
   if (result.success) return result.data;
 
   const problems = result.error.issues.map(({ path, message }) => {
@@ -22,4 +26,12 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     return `${name} ${name in variables ? message : 'is not set'}`;
   });
   throw new Error(`Invalid settings: ${problems.join('; ')}`);
+}
+
+export function parseSettings(environment: Environment): Settings {
+  return parseEnvironment(settingsSchema, environment);
+}
+
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(settingsSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }

@@ -1,4 +1,4 @@
-interface TestResponse {
+export interface TestResponse {
   status: number;
   headers: Record<string, string>;
   /** Parsed JSON, or a Buffer for any other content type. */
@@ -6,6 +6,7 @@ interface TestResponse {
 }
 
 export interface TestClient {
+  sendRequest: (path: string, init: RequestInit) => Promise<TestResponse>;
   get: (path: string, headers?: Record<string, string>) => Promise<TestResponse>;
   post: (path: string, body?: unknown) => Promise<TestResponse>;
   put: (path: string, body: unknown) => Promise<TestResponse>;
@@ -15,12 +16,14 @@ export interface TestClient {
   postFile: (path: string, bytes: Uint8Array, fields?: Record<string, string>) => Promise<TestResponse>;
 }
 
-export function createTestClient(serverUrl: string, token?: string): TestClient {
+export function createTestClient(serverUrl: string, token?: string, cookie?: string): TestClient {
   async function sendRequest(path: string, init: RequestInit): Promise<TestResponse> {
     const request = new Request(serverUrl + path, init);
     if (token) request.headers.set('Authorization', `Bearer ${token}`);
+    if (cookie) request.headers.set('Cookie', cookie);
     const response = await fetch(request);
-    const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
+    const isJson =
+      request.method !== 'HEAD' && response.headers.get('Content-Type')?.startsWith('application/json');
     const body = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
     return { status: response.status, headers: Object.fromEntries(response.headers), body };
   }
@@ -34,6 +37,7 @@ export function createTestClient(serverUrl: string, token?: string): TestClient 
   }
 
   return {
+    sendRequest,
     get: (path, headers) => sendRequest(path, { headers }),
     post: (path, body) => sendJson('POST', path, body),
     put: (path, body) => sendJson('PUT', path, body),

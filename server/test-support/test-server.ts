@@ -5,17 +5,22 @@ import { join } from 'node:path';
 import { sessionSchema, type RegistrationRequest, type Session } from '@berthbook/domain/schemas/auth';
 import { pino } from 'pino';
 import { afterAll } from 'vitest';
+import { createSmtpMailer } from '../src/adapters/mail/smtp-mailer';
 import { createDiskStorage } from '../src/adapters/storage/disk-storage';
 import type { FileStorage } from '../src/adapters/storage/file-storage';
 import { startServer, type RunningServer } from '../src/server';
 import { parseSettings } from '../src/settings';
+import { startSmtpListener, type SmtpListener } from './smtp-listener';
 import { createTestClient, type TestClient } from './test-client';
 import { createTestDatabase } from './test-database';
 
-interface TestServer extends RunningServer {
+export const OPERATOR_EMAIL = 'operator@example.com';
+
+export interface TestServer extends RunningServer {
   databaseUrl: string;
   anonymous: TestClient;
   storage: FileStorage;
+  smtpListener: SmtpListener;
   logLines: string[];
   registerSeafarer: () => Promise<TestClient & Session>;
   countStoredFiles: () => Promise<number>;
@@ -38,13 +43,18 @@ export async function startTestServer(databaseUrl: string, sharedStorage?: FileS
   const storage = sharedStorage ?? createDiskStorage(storageDirectory);
   const logLines: string[] = [];
   const logger = pino({}, { write: (line) => logLines.push(line) });
+  const smtpListener = await startSmtpListener();
   const settings = parseSettings({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: 'http://127.0.0.1',
     PORT: '0',
     STORAGE_DIR: storageDirectory,
+    SMTP_URL: smtpListener.url,
+    MAIL_FROM: 'Berthbook <no-reply@example.com>',
+    OPERATOR_EMAIL,
   });
-  const server = await startServer(settings, { storage, logger });
+  const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
+  const server = await startServer(settings, { storage, mailer, logger });
   const anonymous = createTestClient(server.url);
 
   return {
@@ -52,6 +62,7 @@ export async function startTestServer(databaseUrl: string, sharedStorage?: FileS
     databaseUrl,
     anonymous,
     storage,
+    smtpListener,
     logLines,
 
     async registerSeafarer() {
@@ -68,6 +79,7 @@ export async function startTestServer(databaseUrl: string, sharedStorage?: FileS
 
     async close() {
       await server.close();
+      await smtpListener.close();
       await rm(storageDirectory, { recursive: true });
     },
   };

@@ -1,12 +1,15 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
 import getPort from 'get-port';
+import { startSmtpListener, type SmtpListener } from '../../server/test-support/smtp-listener';
 import { createTestDatabase } from '../../server/test-support/test-database';
 
+const ROOT_DIRECTORY = new URL('../..', import.meta.url);
 const HOST = '127.0.0.1';
 const INFO_LOG_PREFIX = '{"level":30,';
 
@@ -14,6 +17,9 @@ export interface ProductionServer {
   url: string;
   databaseUrl: string;
   storageDirectory: string;
+  waitForMail: SmtpListener['waitForMail'];
+  /** Runs the operator's command. */
+  approveCompany: (id: string) => Promise<void>;
   /** Replaces the process, keeping its port, database and storage directory. */
   restart: () => Promise<void>;
   close: () => Promise<void>;
@@ -21,7 +27,7 @@ export interface ProductionServer {
 
 function startServerProcess(settings: Record<string, string>): Promise<ChildProcess> {
   const serverProcess = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
-    cwd: new URL('../..', import.meta.url),
+    cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...settings, NODE_ENV: 'production' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -47,6 +53,7 @@ async function stopServerProcess(serverProcess: ChildProcess): Promise<void> {
 export async function startProductionServer(): Promise<ProductionServer> {
   const database = await createTestDatabase();
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'berthbook-storage-'));
+  const smtpListener = await startSmtpListener();
   const port = await getPort({ host: HOST });
   const url = `http://${HOST}:${port}`;
   const settings = {
@@ -55,14 +62,17 @@ export async function startProductionServer(): Promise<ProductionServer> {
     PUBLIC_URL: url,
     HOST,
     PORT: String(port),
+    SMTP_URL: smtpListener.url,
+    MAIL_FROM: 'Berthbook <no-reply@example.com>',
+    OPERATOR_EMAIL: 'operator@example.com',
   };
 
-  async function removeData(): Promise<void> {
-    await Promise.all([database.drop(), rm(storageDirectory, { recursive: true })]);
+  async function releaseResources(): Promise<void> {
+    await Promise.all([database.drop(), smtpListener.close(), rm(storageDirectory, { recursive: true })]);
   }
 
   let serverProcess = await startServerProcess(settings).catch(async (error: unknown) => {
-    await removeData();
+    await releaseResources();
     throw error;
   });
 
@@ -70,13 +80,24 @@ export async function startProductionServer(): Promise<ProductionServer> {
     url,
     databaseUrl: database.url,
     storageDirectory,
+    waitForMail: smtpListener.waitForMail,
+    async approveCompany(id) {
+      await promisify(execFile)(
+        process.execPath,
+        ['--import', 'tsx', 'server/src/admin.ts', 'approve-company', id],
+        {
+          cwd: ROOT_DIRECTORY,
+          env: { ...process.env, DATABASE_URL: database.url },
+        },
+      );
+    },
     async restart() {
       await stopServerProcess(serverProcess);
       serverProcess = await startServerProcess(settings);
     },
     async close() {
       await stopServerProcess(serverProcess);
-      await removeData();
+      await releaseResources();
     },
   };
 }

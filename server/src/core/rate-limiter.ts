@@ -9,6 +9,9 @@ export const RATE_LIMITS = {
   loginFailuresPerAccount: { maxAttempts: 10, windowSeconds: 10 * 60 },
   // A whole crew shares one IP address.
   authRequestsPerAddress: { maxAttempts: 2000, windowSeconds: 10 * 60 },
+  joinCodesPerAccount: { maxAttempts: 20, windowSeconds: 10 * 60 },
+  joinCodesPerAddress: { maxAttempts: 2000, windowSeconds: 10 * 60 },
+  staffInvitationsPerCompany: { maxAttempts: 20, windowSeconds: 10 * 60 },
 } as const;
 
 export interface RateLimiter {

@@ -1,6 +1,9 @@
 import type { Logger } from 'pino';
+import type { Mailer } from '../adapters/mail/mailer';
+import { createTaskQueue, type TaskQueue } from '../adapters/queue/task-queue';
 import type { FileStorage } from '../adapters/storage/file-storage';
 import { createDatabase, type Database } from '../db/database';
+import type { Settings } from '../settings';
 import { createSessionStore, type SessionStore } from './auth/session-store';
 import { serializeError } from './error-serializer';
 import { createFileStore, type FileStore } from './files/file-store';
@@ -9,12 +12,16 @@ import { createRecordReader, type RecordReader } from './records/record-reader';
 
 export interface Adapters {
   storage: FileStorage;
+  mailer: Mailer;
   logger: Logger;
 }
 
 /** The dependencies that features share. One instance exists per server. */
 export interface Services {
+  publicUrl: URL;
+  operatorEmail: string;
   database: Database;
+  taskQueue: TaskQueue;
   logger: Logger;
   sessionStore: SessionStore;
   fileStore: FileStore;
@@ -22,11 +29,14 @@ export interface Services {
   recordReader: RecordReader;
 }
 
-export function createServices(databaseUrl: string, adapters: Adapters): Services {
+export function createServices(settings: Settings, adapters: Adapters): Services {
   const logger = adapters.logger.child({}, { serializers: { err: serializeError } });
-  const database = createDatabase(databaseUrl, logger);
+  const database = createDatabase(settings.DATABASE_URL, logger);
   return {
+    publicUrl: new URL(settings.PUBLIC_URL),
+    operatorEmail: settings.OPERATOR_EMAIL,
     database,
+    taskQueue: createTaskQueue(settings.DATABASE_URL, logger),
     logger,
     sessionStore: createSessionStore(database),
     fileStore: createFileStore(database, adapters.storage, logger),

@@ -1,14 +1,17 @@
-import { randomBytes } from 'node:crypto';
 import type { User } from '@berthbook/domain/schemas/auth';
+import type { StaffSession } from '@berthbook/domain/schemas/company';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { sessions, users, type UserKind } from '../../db/schema';
+import { accounts, sessions, staff, users, type UserKind } from '../../db/schema';
 import { NOW } from '../../db/schema/columns';
 import { computeSha256 } from '../sha256';
+import { COMPANY_COLUMNS, STAFF_MEMBER_COLUMNS } from './staff-columns';
+import { generateToken } from './token';
 import { USER_COLUMNS } from './users';
 
-const TOKEN_BYTES = 32;
-const IDLE_TIMEOUT = sql`interval '400 days'`;
+/** A seafarer can be offline for a whole contract. */
+export const IDLE_TIMEOUT_DAYS: Record<UserKind, number> = { seafarer: 400, staff: 30 };
+const IDLE_TIMEOUT = sql`make_interval(days => ${sql.placeholder('idleTimeoutDays')})`;
 const TOUCH_INTERVAL = sql`interval '1 day'`;
 
 export interface ActiveSession {
@@ -21,6 +24,8 @@ export interface SessionStore {
   createSession: (userId: string) => Promise<string>;
   /** Also restarts the session's idle timeout. */
   findSession: (token: string, kind: UserKind) => Promise<ActiveSession | undefined>;
+  /** The current role and company of a staff user. */
+  findStaff: (userId: string) => Promise<StaffSession | undefined>;
   deleteSession: (sessionId: string) => Promise<void>;
 }
 
@@ -43,20 +48,36 @@ export function createSessionStore(database: Database): SessionStore {
       ),
     )
     .prepare('find_session');
+  const staffQuery = database
+    .select({ user: STAFF_MEMBER_COLUMNS, account: COMPANY_COLUMNS })
+    .from(staff)
+    .innerJoin(users, eq(users.id, staff.userId))
+    .innerJoin(accounts, eq(accounts.id, staff.accountId))
+    .where(eq(staff.userId, sql.placeholder('userId')))
+    .prepare('find_staff');
 
   return {
     async createSession(userId) {
-      const token = randomBytes(TOKEN_BYTES).toString('base64url');
+      const token = generateToken();
       await database.insert(sessions).values({ userId, tokenHash: computeSha256(token) });
       return token;
     },
 
     async findSession(token, kind) {
-      const [session] = await sessionQuery.execute({ tokenHash: computeSha256(token), kind });
+      const [session] = await sessionQuery.execute({
+        tokenHash: computeSha256(token),
+        kind,
+        idleTimeoutDays: IDLE_TIMEOUT_DAYS[kind],
+      });
       if (session?.isTouchDue) {
         await database.update(sessions).set({ lastUsedAt: NOW }).where(eq(sessions.id, session.id));
       }
       return session;
+    },
+
+    async findStaff(userId) {
+      const [staffSession] = await staffQuery.execute({ userId });
+      return staffSession;
     },
 
     async deleteSession(sessionId) {

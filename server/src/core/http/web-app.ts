@@ -3,7 +3,7 @@ import { extname } from 'node:path';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type Context } from 'hono';
 
-const HASHED_FILE_PATTERN = /^\/(_expo|assets)\/.+\.\w+$/;
+const HASHED_FILE_PATTERN = /\/(_expo|assets)\/.+\.\w+$/;
 
 function setCacheControl(_filePath: string, c: Context): void {
   const isHashedFile = HASHED_FILE_PATTERN.test(c.req.path);
@@ -11,12 +11,13 @@ function setCacheControl(_filePath: string, c: Context): void {
 }
 
 /** Serves a single-page app. Serves nothing when `buildDirectory` does not exist, as before the first build. */
-export function createWebAppRoutes(buildDirectory: string): Hono {
+export function createWebAppRoutes(buildDirectory: string, basePath = ''): Hono {
   const routes = new Hono();
   if (!existsSync(buildDirectory)) return routes;
 
   const options = { root: buildDirectory, precompressed: true, onFound: setCacheControl };
   const serveIndex = serveStatic({ ...options, path: 'index.html' });
-  routes.get('*', serveStatic(options), (c, next) => (extname(c.req.path) ? next() : serveIndex(c, next)));
+  const serveFile = serveStatic({ ...options, rewriteRequestPath: (path) => path.slice(basePath.length) });
+  routes.get(`${basePath}/*`, serveFile, (c, next) => (extname(c.req.path) ? next() : serveIndex(c, next)));
   return routes;
 }

@@ -28,7 +28,7 @@ export interface RecordKey {
 }
 
 /** Skips null values, so adding an optional field does not change existing hashes. */
-function hashFields(fields: object): string {
+export function hashFields(fields: object): string {
   const entries = Object.entries(fields).filter(([, value]) => value !== null);
   return computeSha256(JSON.stringify(entries.sort(([first], [second]) => (first < second ? -1 : 1))));
 }

@@ -22,7 +22,11 @@ interface PageRow {
   file: Pick<StoredFile, 'id' | 'contentType' | 'byteSize'>;
 }
 type DocumentRow = Omit<DocumentRecord, 'imageUrl' | 'pages'> & { pages: PageRow[] };
+type ProfileRow = Omit<Profile, 'photoUrl'> & { photoFileId: string | null };
 
+const PROFILE_SELECTION = {
+  columns: { nameKey: false, rankKey: false, nationalityKey: false, searchText: false },
+} as const;
 const ASSIGNMENT_SELECTION = { columns: { creationHash: false } } as const;
 const DOCUMENT_SELECTION = {
   columns: { creationHash: false },
@@ -35,7 +39,7 @@ const DOCUMENT_SELECTION = {
   },
 } as const;
 
-function buildFileUrl(fileId: string): string {
+export function buildFileUrl(fileId: string): string {
   return `/api/files/${fileId}`;
 }
 
@@ -55,7 +59,7 @@ function toDocument(row: DocumentRow): DocumentRecord {
   return { ...row, pages, imageUrl: pages[0]?.url ?? null };
 }
 
-function toProfile({ photoFileId, ...fields }: typeof profiles.$inferSelect): Profile {
+function toProfile({ photoFileId, ...fields }: ProfileRow): Profile {
   return { ...fields, photoUrl: photoFileId && buildFileUrl(photoFileId) };
 }
 
@@ -66,7 +70,7 @@ export function createRecordReader(database: Database): RecordReader {
   const ownsAssignment = eq(assignments.userId, userIdParameter);
 
   const profileQuery = database.query.profiles
-    .findFirst({ where: eq(profiles.userId, userIdParameter) })
+    .findFirst({ ...PROFILE_SELECTION, where: eq(profiles.userId, userIdParameter) })
     .prepare('get_profile');
   const documentListQuery = database.query.documents
     .findMany({ ...DOCUMENT_SELECTION, where: ownsDocument, orderBy: [documents.title, documents.id] })

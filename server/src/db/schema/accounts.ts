@@ -1,6 +1,8 @@
 import { MEMBERSHIP_STATUSES } from '@berthbook/domain/rules/membership-steps';
+import type { Company } from '@berthbook/domain/schemas/company';
+import type { CompanyMembership, Membership } from '@berthbook/domain/schemas/membership';
 import { sql } from 'drizzle-orm';
-import { boolean, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp, NOW } from './columns';
 import { users } from './users';
 
@@ -13,6 +15,10 @@ export const accounts = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     name: text().notNull(),
     isDefault: boolean().notNull().default(false),
+    status: text().$type<Company['status']>().notNull().default('pending'),
+    /** Empty for the default account. */
+    joinCode: text().notNull().default('').unique('accounts_join_code_unique'),
+    createdAt: isoTimestamp().notNull().default(NOW),
   },
   (table) => [
     uniqueIndex('accounts_one_default')
@@ -32,7 +38,17 @@ export const memberships = pgTable(
       .notNull()
       .references(() => accounts.id),
     status: text({ enum: MEMBERSHIP_STATUSES }).notNull(),
+    origin: text().$type<CompanyMembership['origin']>().notNull().default('code'),
+    endedBy: text().$type<Membership['endedBy']>(),
+    /** The name and address sent with the request. Empty in the default account. */
+    fullName: text().notNull().default(''),
+    email: text(),
+    /** The time of the request, then that of the activation. */
     joinedAt: isoTimestamp().notNull().default(NOW),
   },
-  (table) => [uniqueIndex().on(table.userId, table.accountId)],
+  (table) => [
+    uniqueIndex().on(table.userId, table.accountId),
+    index().on(table.accountId, table.status, table.joinedAt, table.id),
+  ],
 );
+export type MembershipRow = typeof memberships.$inferSelect;

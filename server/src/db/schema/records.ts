@@ -32,6 +32,11 @@ export const profiles = pgTable(
     languages: text().array().notNull().default([]),
     summary: text(),
     nextOfKin: jsonb().$type<Profile['nextOfKin']>(),
+    // Derived by `buildProfileKeys`, for sorting and searching.
+    nameKey: text().notNull().default(''),
+    rankKey: text().notNull().default(''),
+    nationalityKey: text().notNull().default(''),
+    searchText: text().notNull().default(''),
     updatedAt: isoTimestamp().notNull().default(NOW),
   },
   (table) => [uniqueIndex().on(table.photoFileId)],

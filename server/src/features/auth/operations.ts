@@ -2,6 +2,7 @@ import type { LoginRequest, RegistrationRequest, Session, User } from '@berthboo
 import { hashNewPassword } from '../../core/auth/passwords';
 import { createCredentialsVerifier, insertUser } from '../../core/auth/users';
 import { createRateLimiter } from '../../core/rate-limiter';
+import { buildProfileKeys } from '../../core/records/profile-keys';
 import type { Services } from '../../core/services';
 import { DEFAULT_ACCOUNT_ID, memberships, profiles } from '../../db/schema';
 
@@ -24,7 +25,9 @@ export function createAuthOperations({ database, sessionStore }: Services): Auth
       const passwordHash = await hashNewPassword(password);
       const seafarer = await database.transaction(async (transaction) => {
         const user = await insertUser(transaction, { kind: 'seafarer', email, passwordHash });
-        await transaction.insert(profiles).values({ userId: user.id, fullName });
+        await transaction
+          .insert(profiles)
+          .values({ userId: user.id, fullName, ...buildProfileKeys({ fullName }) });
         await transaction
           .insert(memberships)
           .values({ userId: user.id, accountId: DEFAULT_ACCOUNT_ID, status: 'active' });

@@ -1,6 +1,5 @@
-import type { User } from '@berthbook/domain/schemas/auth';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { canReadFile } from '../../core/access';
+import { canReadFile, type Viewer } from '../../core/access';
 import { ApiError } from '../../core/api-error';
 import type { FileVariant } from '../../core/files/file-store';
 import type { Services } from '../../core/services';
@@ -12,7 +11,7 @@ interface ReadableFile {
 }
 
 interface FileOperations {
-  getFile: (viewer: User, fileId: string, variant: FileVariant) => Promise<ReadableFile>;
+  getFile: (viewer: Viewer, fileId: string, variant: FileVariant) => Promise<ReadableFile>;
 }
 
 export function createFileOperations({ database, fileStore }: Services): FileOperations {
@@ -23,7 +22,7 @@ export function createFileOperations({ database, fileStore }: Services): FileOpe
   return {
     async getFile(viewer, fileId, variant) {
       const file = await fileQuery.execute({ fileId });
-      if (!file || !canReadFile(viewer, file)) throw new ApiError('not_found');
+      if (!file || !(await canReadFile(database, viewer, file))) throw new ApiError('not_found');
       return {
         contentType: variant === 'thumbnail' ? 'image/jpeg' : file.contentType,
         openStream: () => fileStore.readFile(fileId, variant),

@@ -1,5 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
-import { SEAFARER_ONLY } from '../../core/access';
+import { SEAFARER_OR_STAFF } from '../../core/access';
 import { ERROR_RESPONSES, idParamsSchema } from '../../core/http/openapi';
 import { createRouter, type Router } from '../../core/http/router';
 import type { Services } from '../../core/services';
@@ -16,7 +16,7 @@ export function createFileRoutes(services: Services): Router {
 
   for (const { variant, path, content } of DOWNLOADS) {
     const downloadRoute = createRoute({
-      ...SEAFARER_ONLY,
+      ...SEAFARER_OR_STAFF,
       method: 'get',
       path,
       request: { params: idParamsSchema },
@@ -24,7 +24,7 @@ export function createFileRoutes(services: Services): Router {
     });
 
     routes.openapi(downloadRoute, async (c) => {
-      const file = await operations.getFile(c.var.seafarer, c.req.valid('param').id, variant);
+      const file = await operations.getFile(c.var.viewer, c.req.valid('param').id, variant);
       // Hono routes HEAD to this handler, and an unread stream would hold its file open.
       const body = c.req.method === 'HEAD' ? null : await file.openStream();
       return c.newResponse(body, 200, { 'Content-Type': file.contentType });

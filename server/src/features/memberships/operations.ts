@@ -1,26 +1,96 @@
-import type { Membership } from '@berthbook/domain/schemas/membership';
-import { desc, eq, getTableColumns } from 'drizzle-orm';
+import type { AccountPreview, Membership } from '@berthbook/domain/schemas/membership';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { IS_APPROVED_COMPANY } from '../../core/access';
+import { ApiError, createFieldError } from '../../core/api-error';
+import { findMembership, transitionMembership } from '../../core/hiring/transitions';
+import { createRateLimiter } from '../../core/rate-limiter';
+import { withUserLock } from '../../core/records/user-lock';
 import type { Services } from '../../core/services';
+import type { QueryExecutor } from '../../db/database';
 import { accounts, memberships } from '../../db/schema';
 
 interface MembershipOperations {
   /** The default account comes first. */
   listMemberships: (userId: string) => Promise<Membership[]>;
+  previewAccount: (userId: string, joinCode: string, clientAddress: string) => Promise<AccountPreview>;
+  requestMembership: (userId: string, joinCode: string, clientAddress: string) => Promise<Membership>;
+  /** Leaving a membership that has already ended succeeds. */
+  leaveMembership: (userId: string, id: string) => Promise<Membership>;
+}
+
+async function requireJoinableAccount(
+  executor: QueryExecutor,
+  userId: string,
+  joinCode: string,
+): Promise<typeof accounts.$inferSelect> {
+  const [account] = await executor
+    .select()
+    .from(accounts)
+    .where(and(eq(accounts.joinCode, joinCode), IS_APPROVED_COMPANY));
+  if (!account) throw createFieldError('join_code_unknown', 'joinCode');
+
+  const membership = await findMembership(executor, { userId, accountId: account.id });
+  if (membership?.status === 'active') throw createFieldError('already_member', 'joinCode');
+  if (membership?.status === 'pending') throw createFieldError('already_requested', 'joinCode');
+  return account;
 }
 
 export function createMembershipOperations({ database }: Services): MembershipOperations {
+  const accountLimiter = createRateLimiter(database, 'joinCodesPerAccount');
+  const addressLimiter = createRateLimiter(database, 'joinCodesPerAddress');
+  const listQuery = database
+    .select({
+      id: memberships.id,
+      userId: memberships.userId,
+      accountId: memberships.accountId,
+      accountName: accounts.name,
+      isDefault: accounts.isDefault,
+      status: memberships.status,
+      endedBy: memberships.endedBy,
+      joinedAt: memberships.joinedAt,
+    })
+    .from(memberships)
+    .innerJoin(accounts, eq(accounts.id, memberships.accountId))
+    .where(eq(memberships.userId, sql.placeholder('userId')))
+    .orderBy(desc(accounts.isDefault), memberships.joinedAt, memberships.id)
+    .prepare('list_memberships');
+
+  async function getMembership(userId: string, id: string): Promise<Membership> {
+    const membership = (await listQuery.execute({ userId })).find((row) => row.id === id);
+    if (!membership) throw new ApiError('not_found');
+    return membership;
+  }
+
+  async function consumeJoinCodeAttempt(userId: string, clientAddress: string): Promise<void> {
+    await accountLimiter.consumeAttempt(userId);
+    await addressLimiter.consumeAttempt(clientAddress);
+  }
+
   return {
-    listMemberships(userId) {
-      return database
-        .select({
-          ...getTableColumns(memberships),
-          accountName: accounts.name,
-          isDefault: accounts.isDefault,
-        })
-        .from(memberships)
-        .innerJoin(accounts, eq(accounts.id, memberships.accountId))
-        .where(eq(memberships.userId, userId))
-        .orderBy(desc(accounts.isDefault), memberships.joinedAt);
+    listMemberships: (userId) => listQuery.execute({ userId }),
+
+    async previewAccount(userId, joinCode, clientAddress) {
+      await consumeJoinCodeAttempt(userId, clientAddress);
+      return { accountName: (await requireJoinableAccount(database, userId, joinCode)).name };
+    },
+
+    async requestMembership(userId, joinCode, clientAddress) {
+      await consumeJoinCodeAttempt(userId, clientAddress);
+      const membership = await withUserLock(database, userId, async (transaction) => {
+        const { id: accountId } = await requireJoinableAccount(transaction, userId, joinCode);
+        return transitionMembership(transaction, { userId, accountId }, { step: 'request', origin: 'code' });
+      });
+      if (!membership) throw new ApiError('status_changed');
+      return getMembership(userId, membership.id);
+    },
+
+    async leaveMembership(userId, id) {
+      const membership = await getMembership(userId, id);
+      if (membership.isDefault) throw new ApiError('default_account_required');
+      await withUserLock(database, userId, (transaction) =>
+        transitionMembership(transaction, membership, { step: 'leave' }),
+      );
+      return getMembership(userId, id);
     },
   };
 }

@@ -3,6 +3,7 @@ import type { Profile, ProfileUpdate } from '@berthbook/domain/schemas/profile';
 import { eq } from 'drizzle-orm';
 import { ApiError } from '../../core/api-error';
 import { releaseFiles } from '../../core/files/file-store';
+import { buildProfileKeys } from '../../core/records/profile-keys';
 import { withUserLock } from '../../core/records/user-lock';
 import { buildVersionedUpdate } from '../../core/records/versioned-update';
 import type { Services } from '../../core/services';
@@ -45,8 +46,14 @@ export function createProfileOperations({ database, fileStore, recordReader }: S
 
     async updateProfile(userId, { updatedAt, ...fields }) {
       await withUserLock(database, userId, async (transaction) => {
-        const update = buildVersionedUpdate(await requireProfile(transaction, userId), fields, updatedAt);
-        if (update) await transaction.update(profiles).set(update).where(eq(profiles.userId, userId));
+        const current = await requireProfile(transaction, userId);
+        const update = buildVersionedUpdate(current, fields, updatedAt);
+        if (!update) return;
+        const keys = buildProfileKeys({ ...current, ...update });
+        await transaction
+          .update(profiles)
+          .set({ ...update, ...keys })
+          .where(eq(profiles.userId, userId));
       });
       return getProfile(userId);
     },

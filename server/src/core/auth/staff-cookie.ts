@@ -1,0 +1,35 @@
+import type { StaffSession } from '@berthbook/domain/schemas/company';
+import type { Context } from 'hono';
+import { deleteCookie, setCookie } from 'hono/cookie';
+import type { CookieOptions } from 'hono/utils/cookie';
+import { ApiError } from '../api-error';
+import type { Services } from '../services';
+import { IDLE_TIMEOUT_DAYS } from './session-store';
+
+export const STAFF_COOKIE_NAME = 'berthbook_staff';
+const MAX_AGE_SECONDS = IDLE_TIMEOUT_DAYS.staff * 24 * 60 * 60;
+
+function buildCookieOptions(publicUrl: URL): CookieOptions {
+  return { path: '/api', httpOnly: true, sameSite: 'Strict', secure: publicUrl.protocol === 'https:' };
+}
+
+export async function startStaffSession(
+  c: Context,
+  { sessionStore, publicUrl }: Services,
+  userId: string,
+): Promise<StaffSession> {
+  const staffSession = await sessionStore.findStaff(userId);
+  if (!staffSession) throw new ApiError('invalid_credentials');
+  const token = await sessionStore.createSession(userId);
+  setCookie(c, STAFF_COOKIE_NAME, token, { ...buildCookieOptions(publicUrl), maxAge: MAX_AGE_SECONDS });
+  return staffSession;
+}
+
+export async function endStaffSession(
+  c: Context,
+  { sessionStore, publicUrl }: Services,
+  sessionId: string,
+): Promise<void> {
+  await sessionStore.deleteSession(sessionId);
+  deleteCookie(c, STAFF_COOKIE_NAME, buildCookieOptions(publicUrl));
+}

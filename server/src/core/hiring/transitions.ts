@@ -1,0 +1,109 @@
+import {
+  getNextApplicationStatus,
+  OPEN_APPLICATION_STATUSES,
+  type ApplicationStep,
+} from '@berthbook/domain/rules/application-steps';
+import { getNextMembershipStatus, type MembershipStep } from '@berthbook/domain/rules/membership-steps';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import type { QueryExecutor, Transaction } from '../../db/database';
+import {
+  applications,
+  memberships,
+  profiles,
+  users,
+  type ApplicationRow,
+  type MembershipRow,
+} from '../../db/schema';
+import { NOW } from '../../db/schema/columns';
+
+type MembershipKey = Pick<MembershipRow, 'userId' | 'accountId'>;
+type MembershipChanges = Partial<Omit<MembershipRow, 'joinedAt'> & { joinedAt: SQL }>;
+type MembershipTransition =
+  { step: 'request'; origin: MembershipRow['origin'] } | { step: Exclude<MembershipStep, 'request'> };
+
+export function findMembership(
+  executor: QueryExecutor,
+  { userId, accountId }: MembershipKey,
+): Promise<MembershipRow | undefined> {
+  return executor.query.memberships.findFirst({
+    where: and(eq(memberships.userId, userId), eq(memberships.accountId, accountId)),
+  });
+}
+
+function listOpenApplications(transaction: Transaction, membershipId: string): Promise<ApplicationRow[]> {
+  return transaction.query.applications.findMany({
+    where: and(
+      eq(applications.membershipId, membershipId),
+      inArray(applications.status, OPEN_APPLICATION_STATUSES),
+    ),
+  });
+}
+
+async function buildMembershipChanges(
+  transaction: Transaction,
+  userId: string,
+  transition: MembershipTransition,
+): Promise<MembershipChanges> {
+  if (transition.step === 'activate') return { joinedAt: NOW };
+  if (transition.step !== 'request') return { endedBy: transition.step, email: null };
+
+  const [sender] = await transaction
+    .select({ fullName: profiles.fullName, email: users.email })
+    .from(users)
+    .innerJoin(profiles, eq(profiles.userId, users.id))
+    .where(eq(users.id, userId));
+  return { ...sender, origin: transition.origin, endedBy: null, joinedAt: NOW };
+}
+
+/**
+ * The only writer of a company membership's status. Ending a membership ends its open applications.
+ * Returns undefined when the step is not allowed. The caller holds the seafarer's user lock.
+ */
+export async function transitionMembership(
+  transaction: Transaction,
+  { userId, accountId }: MembershipKey,
+  transition: MembershipTransition,
+): Promise<MembershipRow | undefined> {
+  const current = await findMembership(transaction, { userId, accountId });
+  const status = getNextMembershipStatus(current?.status ?? 'left', transition.step);
+  if (!status) return undefined;
+
+  const changes = { ...(await buildMembershipChanges(transaction, userId, transition)), status };
+  const [membership] = await transaction
+    .insert(memberships)
+    .values({ ...changes, userId, accountId })
+    .onConflictDoUpdate({ target: [memberships.userId, memberships.accountId], set: changes })
+    .returning();
+
+  if (membership?.status === 'left') {
+    const applicationStep = transition.step === 'leave' ? 'withdraw' : 'reject';
+    for (const application of await listOpenApplications(transaction, membership.id)) {
+      await transitionApplication(transaction, application, applicationStep);
+    }
+  }
+  return membership;
+}
+
+/**
+ * The only function that changes an application's status. Ending the last open application ends a membership
+ * that an application made. Returns false when `step` is not allowed.
+ * The caller read `application` under the seafarer's user lock.
+ */
+export async function transitionApplication(
+  transaction: Transaction,
+  application: ApplicationRow,
+  step: ApplicationStep,
+): Promise<boolean> {
+  const status = getNextApplicationStatus(application.status, step);
+  if (!status) return false;
+  await transaction.update(applications).set({ status }).where(eq(applications.id, application.id));
+
+  const membership = await transaction.query.memberships.findFirst({
+    where: eq(memberships.id, application.membershipId),
+  });
+  if (membership?.origin === 'application') {
+    const openApplications = await listOpenApplications(transaction, membership.id);
+    if (openApplications.length === 0) await transitionMembership(transaction, membership, { step: 'lapse' });
+  }
+  return true;
+}

@@ -1,0 +1,57 @@
+import { sql } from 'drizzle-orm';
+import { fromDrizzle } from 'pg-boss';
+import type { Mail, Mailer } from '../adapters/mail/mailer';
+import type { TaskQueue } from '../adapters/queue/task-queue';
+import type { Transaction } from '../db/database';
+import type { Services } from './services';
+
+/** The suffix is the version of `QueuedMail`. */
+const QUEUE_NAME = 'mail-v1';
+/** Retries for about a week. */
+const RETRY_OPTIONS = { retryLimit: 1000, retryDelay: 1, retryBackoff: true, retryDelayMax: 10 * 60 };
+/** A mail can hold a token, so it is not kept for pg-boss's default of a week after delivery. */
+const DELETE_AFTER_SECONDS = 60;
+
+export interface QueuedMail extends Mail {
+  /** Appended to `text` as a link. The worker resolves it, so the producer does not need `PUBLIC_URL`. */
+  linkPath?: string;
+}
+
+export async function createMailQueue(taskQueue: TaskQueue): Promise<void> {
+  await taskQueue.createQueue(QUEUE_NAME, {
+    ...RETRY_OPTIONS,
+    deleteAfterSeconds: DELETE_AFTER_SECONDS,
+    notify: true,
+  });
+}
+
+/** The mail is sent only if `transaction` commits. */
+export async function enqueueMail(
+  taskQueue: TaskQueue,
+  transaction: Transaction,
+  mail: QueuedMail,
+): Promise<void> {
+  await taskQueue.send(QUEUE_NAME, mail, { db: fromDrizzle(transaction, sql) });
+}
+
+export async function startMailWorker(
+  { taskQueue, publicUrl, logger }: Services,
+  mailer: Mailer,
+): Promise<void> {
+  async function deliverMail({ linkPath, ...mail }: QueuedMail): Promise<void> {
+    const text = linkPath ? `${mail.text}\n\n${new URL(linkPath, publicUrl).href}` : mail.text;
+    try {
+      await mailer.sendMail({ ...mail, text });
+    } catch (error) {
+      // The message of an SMTP error can name the recipient.
+      logger.warn({ code: (error as NodeJS.ErrnoException).code }, 'Sending mail failed');
+      throw error;
+    }
+  }
+
+  const workerId = await taskQueue.work<QueuedMail>(QUEUE_NAME, async (tasks) => {
+    // Without this, the worker would wait one polling interval after each mail of a backlog.
+    taskQueue.notifyWorker(workerId);
+    for (const { data } of tasks) await deliverMail(data);
+  });
+}

@@ -1,0 +1,23 @@
+import { RANKS } from '@berthbook/domain/catalogues/ranks';
+import { LIMITS } from '@berthbook/domain/limits';
+import { toSearchKey } from '@berthbook/domain/text';
+import type { profiles } from '../../db/schema';
+
+type KeyedFields = Pick<typeof profiles.$inferInsert, 'fullName' | 'rank' | 'nationality'>;
+type ProfileKeys = Record<'nameKey' | 'rankKey' | 'nationalityKey' | 'searchText', string>;
+
+/** Unicode decomposition can multiply a text's length, and a sort key has to fit in a cursor. */
+function truncateKey(key: string): string {
+  return [...key].slice(0, LIMITS.lineLength).join('');
+}
+
+/** Store the result with every write of these fields. */
+export function buildProfileKeys({ fullName, rank, nationality }: KeyedFields): ProfileKeys {
+  const rankKey = RANKS.resolveKey(rank ?? '');
+  return {
+    nameKey: truncateKey(fullName.split(/\s+/).map(toSearchKey).join(' ')),
+    rankKey: truncateKey(rankKey),
+    nationalityKey: truncateKey(toSearchKey(nationality ?? '')),
+    searchText: [fullName, rank, rankKey, nationality].map((text) => toSearchKey(text ?? '')).join(' '),
+  };
+}

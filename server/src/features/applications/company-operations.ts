@@ -1,0 +1,116 @@
+import type {
+  ApplicationDecision,
+  ApplicationQuery,
+  CompanyApplication,
+} from '@berthbook/domain/schemas/application';
+import type { Company } from '@berthbook/domain/schemas/company';
+import type { BulkResult, ListPage } from '@berthbook/domain/schemas/http';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { assertApproved, canReadRecord, canSeeMembership } from '../../core/access';
+import { ApiError } from '../../core/api-error';
+import { buildBulkResult } from '../../core/hiring/bulk-result';
+import { COMPANY_MEMBERSHIP_COLUMNS } from '../../core/hiring/company-membership';
+import { transitionApplication } from '../../core/hiring/transitions';
+import {
+  buildOrderBy,
+  createNewestFirstKeyset,
+  isAfterCursor,
+  PAGE_QUERY_LIMIT,
+  toListPage,
+} from '../../core/pagination';
+import { lockUsers } from '../../core/records/user-lock';
+import type { Services } from '../../core/services';
+import { applications, jobs, memberships, profiles } from '../../db/schema';
+import { buildRecordFingerprint } from './record-fingerprint';
+
+const KEYSET = createNewestFirstKeyset('applications', applications.profileSnapshotAt, applications.id);
+
+const APPLICATION_COLUMNS = {
+  id: applications.id,
+  jobId: applications.jobId,
+  jobTitle: jobs.title,
+  status: applications.status,
+  profileSnapshotAt: applications.profileSnapshotAt,
+  membership: COMPANY_MEMBERSHIP_COLUMNS,
+  profile: {
+    userId: profiles.userId,
+    fullName: profiles.fullName,
+    rank: profiles.rank,
+    nationality: profiles.nationality,
+  },
+  hasChangedSinceApplying: sql<boolean>`${applications.recordFingerprint} <> ${buildRecordFingerprint(applications.userId)}`,
+};
+
+interface CompanyApplicationOperations {
+  listApplications: (company: Company, query: ApplicationQuery) => Promise<ListPage<CompanyApplication>>;
+  getApplication: (company: Company, id: string) => Promise<CompanyApplication>;
+  /** An applicant who has not been admitted can only be rejected. */
+  decideApplications: (company: Company, decision: ApplicationDecision) => Promise<BulkResult>;
+}
+
+function isVisibleMembership(company: Company): SQL | undefined {
+  return and(eq(memberships.id, applications.membershipId), canSeeMembership(company.id));
+}
+
+export function createCompanyApplicationOperations({ database }: Services): CompanyApplicationOperations {
+  async function selectApplications(
+    company: Company,
+    condition: SQL | undefined,
+  ): Promise<CompanyApplication[]> {
+    const rows = await database
+      .select(APPLICATION_COLUMNS)
+      .from(applications)
+      .innerJoin(memberships, isVisibleMembership(company))
+      .innerJoin(jobs, eq(jobs.id, applications.jobId))
+      .leftJoin(profiles, and(eq(profiles.userId, applications.userId), canReadRecord(company.id)))
+      .where(condition)
+      .orderBy(...buildOrderBy(KEYSET))
+      .limit(PAGE_QUERY_LIMIT);
+    return rows.map(({ profile, hasChangedSinceApplying, ...application }) => ({
+      ...application,
+      applicant: profile && { ...profile, hasChangedSinceApplying },
+    }));
+  }
+
+  return {
+    async listApplications(company, { jobId, status, cursor }) {
+      const condition = and(
+        jobId ? eq(applications.jobId, jobId) : undefined,
+        status && eq(applications.status, status),
+        isAfterCursor(KEYSET, cursor),
+      );
+      const rows = await selectApplications(company, condition);
+      return toListPage(KEYSET, rows, ({ profileSnapshotAt, id }) => [profileSnapshotAt, id]);
+    },
+
+    async getApplication(company, id) {
+      const [application] = await selectApplications(company, eq(applications.id, id));
+      if (!application) throw new ApiError('not_found');
+      return application;
+    },
+
+    async decideApplications(company, { ids, step }) {
+      assertApproved(company);
+      const isRequested = inArray(applications.id, ids);
+      return database.transaction(async (transaction) => {
+        const applicantIds = transaction
+          .select({ id: applications.userId })
+          .from(applications)
+          .innerJoin(memberships, isVisibleMembership(company))
+          .where(isRequested);
+        await lockUsers(transaction, applicantIds);
+        const rows = await transaction
+          .select({ application: applications, isAdmitted: canReadRecord(company.id) })
+          .from(applications)
+          .innerJoin(memberships, isVisibleMembership(company))
+          .where(isRequested);
+
+        const updatedIds = new Set<string>();
+        for (const { application } of rows.filter(({ isAdmitted }) => isAdmitted || step === 'reject')) {
+          if (await transitionApplication(transaction, application, step)) updatedIds.add(application.id);
+        }
+        return buildBulkResult(ids, updatedIds);
+      });
+    },
+  };
+}
