@@ -49,3 +49,9 @@ export function createEncryptedPdf(): Buffer {
   const hash = 'ab'.repeat(32);
   return createPdf(`/Encrypt<</Filter/Standard/V 1/R 2/P -4/O<${hash}>/U<${hash}>>>`);
 }
+
+export async function buildImageForm(): Promise<FormData> {
+  const form = new FormData();
+  form.append('file', new Blob([new Uint8Array(await createImage().toBuffer())]), 'scan.jpg');
+  return form;
+}

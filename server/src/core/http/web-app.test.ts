@@ -38,3 +38,13 @@ test('answers 404 for a missing file', async () => {
 test('answers 404 when the app is not built', async () => {
   expect((await createWebAppRoutes(join(buildDirectory, 'missing')).request('/')).status).toBe(404);
 });
+
+test.each([
+  ['/company', 'index.html'],
+  ['/company/jobs/new', 'index.html'],
+  ['/company/_expo/app-1a.js', '_expo/app-1a.js'],
+  ['/company-news', '404 Not Found'],
+])('answers %s with %s under the base path /company', async (path, expectedText) => {
+  const response = await createWebAppRoutes(buildDirectory, '/company').request(path);
+  expect(await response.text()).toBe(expectedText);
+});

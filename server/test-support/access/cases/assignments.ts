@@ -1,0 +1,21 @@
+import { buildAssignment } from '../../fixtures';
+import { allowOwner, allowSeafarers, type AccessCase } from '../access-case';
+import type { Scenario } from '../scenario';
+
+const buildAssignmentRequest = ({ assignmentId }: Scenario) => ({ params: { id: assignmentId } });
+
+export const ACCESS_CASES: AccessCase[] = [
+  { route: 'GET /api/assignments', expected: allowSeafarers() },
+  {
+    route: 'POST /api/assignments',
+    expected: allowSeafarers(201),
+    buildRequest: () => ({ json: buildAssignment() }),
+  },
+  { route: 'GET /api/assignments/{id}', expected: allowOwner(), buildRequest: buildAssignmentRequest },
+  {
+    route: 'PUT /api/assignments/{id}',
+    expected: allowOwner(),
+    buildRequest: ({ assignmentId }) => ({ params: { id: assignmentId }, json: { vesselName: 'Renamed' } }),
+  },
+  { route: 'DELETE /api/assignments/{id}', expected: allowOwner(204), buildRequest: buildAssignmentRequest },
+];
