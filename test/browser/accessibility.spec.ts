@@ -21,6 +21,8 @@ const SIGNED_IN_PATHS = [
   '/assignments/new',
   '/sea-time',
   '/jobs',
+  '/jobs/applications',
+  '/accounts/add',
   '/messages',
   '/settings',
 ];

@@ -124,3 +124,13 @@ export async function submitAssignment(page: Page, entry: AssignmentEntry): Prom
   await chooseOption(page, 'Rank', rank);
   await getControl(page, 'Save').click();
 }
+
+/** Ends on the Accounts list. */
+export async function requestToJoin(page: Page, joinCode: string): Promise<void> {
+  await openArea(page, 'Accounts');
+  await getControl(page, 'Add account').click();
+  await fillFields(page, { 'Join code': joinCode });
+  await getControl(page, 'Find company').click();
+  await pressDialogButton(page, 'Send request');
+  await expectScreen(page, 'Accounts');
+}

@@ -55,7 +55,7 @@ export function createMemoryHiring(userId: string, generateId: () => string): Me
 
   function assertJoinable(request: JoinRequest): void {
     if (parseRequest(joinRequestSchema, request).joinCode !== SAMPLE_JOIN_CODE)
-      throw createJoinCodeError(422, 'join_code_unknown');
+      throw createJoinCodeError(404, 'join_code_unknown');
     if (membership?.status === 'active') throw createJoinCodeError(409, 'already_member');
     if (membership?.status === 'pending') throw createJoinCodeError(409, 'already_requested');
   }
