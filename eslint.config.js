@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import importPlugin from 'eslint-plugin-import';
+import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
@@ -57,6 +58,14 @@ export default defineConfig(
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: IMPORT_ZONES }],
+    },
+  },
+  {
+    files: ['portal/**/*.{ts,tsx}'],
+    extends: [reactHooks.configs.flat.recommended],
+    // The portal has its own `@/` alias.
+    settings: {
+      'import/resolver': { typescript: { project: `${import.meta.dirname}/portal/tsconfig.json` } },
     },
   },
   // A `jest.mock` factory is hoisted above the imports, so it has to call `require`.

@@ -13,6 +13,7 @@ const ALL_PACKAGES = [...Object.keys(PACKAGE_DEPENDENCIES), 'dev', 'test', 'benc
 
 /** A layer may import only the layers after it. */
 const MOBILE_LAYERS = ['app', 'components', 'hooks', 'lib', 'sync', 'store', 'services', 'locales'];
+const PORTAL_LAYERS = ['routes', 'components', 'hooks', 'lib'];
 const SERVER_LAYERS = ['features', 'core', 'adapters', 'db'];
 
 function buildPackageZone([packageName, dependencies]) {
@@ -47,6 +48,7 @@ function buildFeatureZones(directory) {
 export const IMPORT_ZONES = [
   ...Object.entries(PACKAGE_DEPENDENCIES).map(buildPackageZone),
   ...buildLayerZones('mobile', MOBILE_LAYERS),
+  ...buildLayerZones('portal', PORTAL_LAYERS),
   ...buildLayerZones('server/src', SERVER_LAYERS),
   ...buildFeatureZones('server/src/features'),
 ];

@@ -31,6 +31,7 @@ async function startTestGateway(port = 0) {
     port,
     apiUrl: getUrl(apiServer),
     expoUrl: getUrl(expoServer),
+    portalUrl: getUrl(await startUpstream('portal')),
   });
   onTestFinished(() => gateway.close().closeAllConnections());
   return { gateway, expoServer };
@@ -38,6 +39,9 @@ async function startTestGateway(port = 0) {
 
 describe.each([
   ['/api/health', 'api'],
+  ['/company', 'portal'],
+  ['/company/jobs', 'portal'],
+  ['/company-logo.png', 'expo'],
   ['/documents', 'expo'],
   ['/api-client.bundle', 'expo'],
 ])('%s', (path, expectedUpstream) => {

@@ -5,19 +5,25 @@ import { createProxyServer } from 'httpxy';
 import { LaunchError } from './launch-error';
 
 const API_PATH_PATTERN = /^\/api([/?]|$)/;
+const PORTAL_PATH_PATTERN = /^\/company([/?]|$)/;
 
 interface GatewayOptions {
   host: string;
   port: number;
   apiUrl: string;
   expoUrl: string;
+  portalUrl: string;
 }
 
-/** Serves `apiUrl` and `expoUrl` from one origin, as the production server does. */
-export async function startGateway({ host, port, apiUrl, expoUrl }: GatewayOptions): Promise<Server> {
+/** Serves `apiUrl`, `portalUrl` and `expoUrl` from one origin, as the production server does. */
+export async function startGateway(options: GatewayOptions): Promise<Server> {
+  const { host, port, apiUrl, expoUrl, portalUrl } = options;
   const proxy = createProxyServer();
-  const selectTarget = ({ url = '/' }: IncomingMessage): string =>
-    API_PATH_PATTERN.test(url) ? apiUrl : expoUrl;
+
+  function selectTarget({ url = '/' }: IncomingMessage): string {
+    if (API_PATH_PATTERN.test(url)) return apiUrl;
+    return PORTAL_PATH_PATTERN.test(url) ? portalUrl : expoUrl;
+  }
 
   const gateway = createServer((request, response) => {
     const target = selectTarget(request);

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { TEST_LOGINS } from '@berthbook/dev/seed/test-logins';
 import { expect, test } from '@playwright/test';
 
-const BUNDLE_DIRECTORIES = ['mobile/dist', 'mobile/dist-native'];
+const BUNDLE_DIRECTORIES = ['mobile/dist', 'mobile/dist-native', 'portal/dist'];
 const STAND_IN_MARKERS = ['createMemoryBackend', 'needs the real server', 'getDevServerUrl'];
 
 async function readBundleText(directory) {

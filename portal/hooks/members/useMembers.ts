@@ -1,0 +1,30 @@
+import { useAction, type Action } from '@/hooks/useAction';
+import { usePagedList, type PagedList } from '@/hooks/usePagedList';
+import { useSessionScope } from '@/lib/session-scope';
+import type { CrewMember, CrewQuery, SeafarerRecord } from '@berthbook/domain/schemas/crew';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+export function useMembers(query: CrewQuery): PagedList<CrewMember> {
+  return usePagedList(useSessionScope().queries.listMembers(query), { keepsPreviousItems: true });
+}
+
+export function useSeafarerRecord(userId: string): UseQueryResult<SeafarerRecord | null> {
+  return useQuery(useSessionScope().queries.getSeafarer(userId));
+}
+
+export function useRemoveMember(onRemoved: () => void): Action<SeafarerRecord> {
+  const { api } = useSessionScope();
+  return useAction({
+    getConfirmation: ({ profile }) => ({
+      title: `Remove ${profile.fullName}?`,
+      message:
+        'You lose access to their profile, documents and sea service at once, and their open applications end.',
+      confirmLabel: 'Remove member',
+    }),
+    sendRequest: async ({ membershipId }) => {
+      await api.decideMembership(membershipId, 'remove');
+      onRemoved();
+    },
+    successMessage: 'Member removed',
+  });
+}

@@ -1,0 +1,83 @@
+import { hasErrorCode } from '@berthbook/client/api-error';
+import type { CompanyApi } from '@berthbook/client/company/company-api';
+import type { ApplicationQuery, CompanyApplication } from '@berthbook/domain/schemas/application';
+import type {
+  CompanyOverview,
+  StaffInvitation,
+  StaffMember,
+  StaffSession,
+} from '@berthbook/domain/schemas/company';
+import type { CrewMember, CrewQuery, SeafarerRecord } from '@berthbook/domain/schemas/crew';
+import type { ListPage } from '@berthbook/domain/schemas/http';
+import type { CompanyJob, CompanyJobQuery } from '@berthbook/domain/schemas/job';
+import type { CompanyMembership } from '@berthbook/domain/schemas/membership';
+import type { QueryKey } from '@tanstack/react-query';
+
+interface QueryDefinition<Data> {
+  queryKey: QueryKey;
+  queryFn: () => Promise<Data>;
+  gcTime?: number;
+}
+
+export interface ListDefinition<Item> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: string | undefined) => Promise<ListPage<Item>>;
+}
+
+export interface Queries {
+  session: QueryDefinition<StaffSession>;
+  overview: QueryDefinition<CompanyOverview>;
+  joinRequests: ListDefinition<CompanyMembership>;
+  staff: ListDefinition<StaffMember>;
+  staffInvitations: ListDefinition<StaffInvitation>;
+  listMembers: (query: CrewQuery) => ListDefinition<CrewMember>;
+  listJobs: (query: CompanyJobQuery) => ListDefinition<CompanyJob>;
+  listApplications: (query: ApplicationQuery) => ListDefinition<CompanyApplication>;
+  getSeafarer: (userId: string) => QueryDefinition<SeafarerRecord | null>;
+  getJob: (id: string) => QueryDefinition<CompanyJob | null>;
+  getApplication: (id: string) => QueryDefinition<CompanyApplication | null>;
+}
+
+/** Access can end at any time, so a refusal replaces the data with null, and a closed record is not cached. */
+function defineRecordQuery<Data>(
+  name: string,
+  fetchRecord: (id: string) => Promise<Data>,
+): (id: string) => QueryDefinition<Data | null> {
+  return (id) => ({
+    queryKey: [name, id],
+    gcTime: 0,
+    queryFn: () =>
+      fetchRecord(id).catch((error: unknown) => {
+        if (hasErrorCode(error, 'not_found', 'company_not_approved', 'validation_failed')) return null;
+        throw error;
+      }),
+  });
+}
+
+export function createQueries(api: CompanyApi): Queries {
+  return {
+    session: { queryKey: ['session'], queryFn: api.getSession },
+    overview: { queryKey: ['overview'], queryFn: api.getOverview },
+    joinRequests: {
+      queryKey: ['joinRequests'],
+      fetchPage: (cursor) => api.listMemberships({ status: 'pending', cursor }),
+    },
+    staff: { queryKey: ['staff'], fetchPage: api.listStaff },
+    staffInvitations: { queryKey: ['staffInvitations'], fetchPage: api.listStaffInvitations },
+    listMembers: (query) => ({
+      queryKey: ['members', query],
+      fetchPage: (cursor) => api.listSeafarers({ ...query, cursor }),
+    }),
+    listJobs: (query) => ({
+      queryKey: ['jobs', query],
+      fetchPage: (cursor) => api.listJobs({ ...query, cursor }),
+    }),
+    listApplications: (query) => ({
+      queryKey: ['applications', query],
+      fetchPage: (cursor) => api.listApplications({ ...query, cursor }),
+    }),
+    getSeafarer: defineRecordQuery('seafarer', api.getSeafarer),
+    getJob: defineRecordQuery('job', api.getJob),
+    getApplication: defineRecordQuery('application', api.getApplication),
+  };
+}

@@ -1,0 +1,51 @@
+import { expectNoAxeViolations } from '../support/accessibility';
+import { expect } from '../support/fixtures';
+import { activateRequest, postJob, registerCompany, test } from '../support/portal';
+import { addCareer, createSeafarer } from '../support/portal-seafarers';
+import { getControl } from '../support/seafarer-app';
+
+async function expectAccessiblePaths(page, paths) {
+  for (const path of paths) {
+    await page.goto(`/company${path}`);
+    await expect(page).toHaveTitle(/ · Berthbook$/);
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await expectNoAxeViolations(page);
+  }
+}
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test.describe(`${colorScheme} theme`, () => {
+    test.beforeEach(({ portalPage }) => portalPage.emulateMedia({ colorScheme }));
+
+    test('signed-out portal screens pass axe', async ({ portalPage }) => {
+      await expectAccessiblePaths(portalPage, ['/login', '/register', '/accept-invitation', '/no-such-page']);
+    });
+
+    test('signed-in portal screens pass axe', async ({ portalPage, server }) => {
+      test.slow();
+      const { joinCode } = await registerCompany(portalPage, server);
+      await createSeafarer(server, 'Waiting Sample', joinCode);
+      const member = await createSeafarer(server, 'Member Sample', joinCode);
+      await addCareer(member);
+      await activateRequest(portalPage, 'Member Sample');
+      const { id, jobId, userId } = await member.applyToJob(await postJob(portalPage));
+
+      await expectAccessiblePaths(portalPage, [
+        '',
+        '/requests',
+        '/join-code',
+        '/staff',
+        `/jobs?jobId=${jobId}`,
+        `/jobs/${jobId}/edit`,
+        `/applications?applicationId=${id}`,
+        `/members?userId=${userId}`,
+      ]);
+      for (const name of ['Assignments', 'Sea time', 'Documents']) {
+        await portalPage.getByRole('tab', { name }).click();
+        await expectNoAxeViolations(portalPage);
+      }
+      await getControl(portalPage, 'View scan of Passport').click();
+      await expectNoAxeViolations(portalPage);
+    });
+  });
+}
