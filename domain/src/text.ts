@@ -1,9 +1,26 @@
+import { z } from 'zod';
+
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ð: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+  ς: 'σ',
+};
+
 /** Drops case, accents, spaces and punctuation, so that `C/O` equals `c.o.` and `Peña` equals `pena`. */
 export function toSearchKey(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .replace(/[^a-z\d]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
 /** True when each word of `query` occurs in one of `values`. An empty query matches everything. */
