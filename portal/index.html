@@ -5,7 +5,6 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <title>Berthbook for companies</title>
-    <link rel="icon" href="../theme/assets/mark.svg" type="image/svg+xml" />
   </head>
   <body>
     <noscript>Berthbook needs JavaScript. Turn it on and reload this page.</noscript>

@@ -1,6 +1,7 @@
 import { FeedbackProvider } from '@/components/ui/FeedbackProvider';
 import { createSessionScope, SessionScopeContext } from '@/lib/session-scope';
 import { createPortalRouter } from '@/routes/router';
+import markUrl from '@berthbook/theme/assets/mark.svg';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createBrowserHistory, RouterProvider, type RouterHistory } from '@tanstack/react-router';
 import { StrictMode } from 'react';
@@ -20,6 +21,7 @@ function mountPortal(container: HTMLElement, history: RouterHistory): void {
 
   root.render(
     <StrictMode>
+      <link rel="icon" type="image/svg+xml" href={markUrl} />
       <SessionScopeContext value={scope}>
         <QueryClientProvider client={scope.queryClient}>
           <FeedbackProvider>

@@ -8,6 +8,12 @@ export default defineConfig({
   plugins: [react()],
   resolve: { tsconfigPaths: true },
   css: { postcss: { plugins: [tailwindcss(fileURLToPath(new URL('tailwind.config.ts', import.meta.url)))] } },
-  // An inlined font would need `data:` in the Content Security Policy.
-  build: { assetsInlineLimit: 0 },
+  build: {
+    // An inlined font would need `data:` in the Content Security Policy.
+    assetsInlineLimit: 0,
+    // React's chunk stays cached across releases.
+    rolldownOptions: {
+      output: { codeSplitting: { groups: [{ name: 'react', test: /node_modules[\\/]react-dom/ }] } },
+    },
+  },
 });

@@ -46,6 +46,21 @@ test('members activated in bulk are found without accents', async ({ portalPage,
   await expect(portalPage.getByRole('table').getByRole('link')).toHaveText([MEMBER_NAME]);
 });
 
+test('the second click of a double click activates no other request', async ({
+  portalPage,
+  server,
+  company,
+}) => {
+  for (const name of ['Mia Sample', 'Zoe Sample']) await createSeafarer(server, name, company.joinCode);
+  await openPortalArea(portalPage, 'Join requests');
+  await getControl(portalPage, 'Activate').first().click();
+  await expect(getRow(portalPage, 'Sample')).toHaveCount(1);
+  await portalPage.mouse.down({ clickCount: 2 });
+  await portalPage.mouse.up({ clickCount: 2 });
+  await portalPage.reload();
+  await expect(getRow(portalPage, 'Sample')).toHaveCount(1);
+});
+
 test('a sort order survives a reload', async ({ portalPage, server, company }) => {
   for (const name of ['Mia Sample', 'Ábel Sample', 'Zoe Sample'])
     await createSeafarer(server, name, company.joinCode);

@@ -1,3 +1,4 @@
+import { LIMITS } from '@berthbook/domain/limits';
 import { expect } from '../support/fixtures';
 import { getRow, postJob, registerCompany, test } from '../support/portal';
 import { fillFields, getControl, getField, getText, pressDialogButton } from '../support/seafarer-app';
@@ -35,6 +36,18 @@ test('a closed job leaves the open list until it is reopened', async ({ portalPa
   await expect(getText(portalPage, 'No open jobs')).toBeVisible();
   await getControl(portalPage, 'Reopen job').click();
   await expect(getRow(portalPage, 'Relief mate')).toBeVisible();
+});
+
+test('sorting includes jobs beyond the first page', async ({ portalPage, server }) => {
+  for (let index = 0; index < LIMITS.listPageSize; index++) {
+    await portalPage.request.post('/api/company/jobs', {
+      headers: { Origin: server.url },
+      data: { title: `Tanker berth ${index}`, rank: 'Bosun', vesselType: 'Oil Tanker' },
+      failOnStatusCode: true,
+    });
+  }
+  await portalPage.goto('/company/jobs?sort=title');
+  await expect(portalPage.getByRole('table').getByRole('link').first()).toHaveText('Relief mate');
 });
 
 test('leaving an edited form asks first', async ({ portalPage }) => {

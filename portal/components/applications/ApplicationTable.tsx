@@ -42,7 +42,6 @@ const COLUMNS: TableColumn<CompanyApplication>[] = [
   {
     id: 'job',
     header: 'Job',
-    isSecondary: true,
     getSortValue: ({ jobTitle }) => jobTitle,
     renderCell: ({ jobTitle }) => jobTitle,
   },
@@ -67,6 +66,11 @@ const COLUMNS: TableColumn<CompanyApplication>[] = [
     ),
   },
 ];
+
+/** Used while the filter or the side panel already names the job. */
+const COMPACT_COLUMNS = COLUMNS.map((column) =>
+  column.id === 'job' ? { ...column, isSecondary: true } : column,
+);
 
 function NoApplications({ isFiltered }: { isFiltered: boolean }): ReactElement {
   return isFiltered ? (
@@ -95,7 +99,7 @@ export function ApplicationTable(): ReactElement {
       key={`${jobId}:${status}`}
       label="Applications"
       list={list}
-      columns={COLUMNS}
+      columns={jobId || applicationId ? COMPACT_COLUMNS : COLUMNS}
       getRowId={({ id }) => id}
       openRowId={applicationId}
       selection={{

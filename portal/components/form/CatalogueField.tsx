@@ -8,6 +8,13 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { twJoin } from 'tailwind-merge';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
+/** When `text` is already an entry's name, the other entries follow it, so that the choice can be changed. */
+function listSuggestions(catalogue: Catalogue, text: string): string[] {
+  const names = catalogue.entries.map(({ name }) => name);
+  if (names.includes(text)) return [text, ...names.filter((name) => name !== text)];
+  return catalogue.searchEntries(text).map(({ name }) => name);
+}
+
 /** Suggests the entries of `catalogue`, and keeps any other text as typed. */
 export function CatalogueField<Values extends FieldValues, Output>({
   control,
@@ -21,7 +28,7 @@ export function CatalogueField<Values extends FieldValues, Output>({
     fieldState,
   } = useController({ control, name });
   const text: string = value ?? '';
-  const suggestions = catalogue.searchEntries(text).map((entry) => entry.name);
+  const suggestions = listSuggestions(catalogue, text);
   const { isOpen, highlightedIndex, getInputProps, getToggleButtonProps, getMenuProps, getItemProps } =
     useCombobox<string>({
       items: suggestions,

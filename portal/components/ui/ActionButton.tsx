@@ -1,5 +1,5 @@
 import type { Action } from '@/hooks/useAction';
-import type { ReactElement } from 'react';
+import type { MouseEvent, ReactElement } from 'react';
 import { Button, type ButtonProps } from './Button';
 
 type ActionButtonProps<Input> = ButtonProps & { action: Action<Input>; input: NoInfer<Input> };
@@ -9,5 +9,10 @@ export function ActionButton<Input>({
   input,
   ...buttonProps
 }: ActionButtonProps<Input>): ReactElement {
-  return <Button isCompact {...buttonProps} isBusy={action.isBusy} onClick={() => action.runAction(input)} />;
+  function handleClick({ detail: clickCount }: MouseEvent): void {
+    // The second click of a double click can hit the row that replaced the one just decided.
+    if (clickCount <= 1) void action.runAction(input);
+  }
+
+  return <Button isCompact {...buttonProps} isBusy={action.isBusy} onClick={handleClick} />;
 }

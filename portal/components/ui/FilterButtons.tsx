@@ -16,7 +16,7 @@ export function FilterButtons<Value>({
   onChange,
 }: FilterButtonsProps<Value>): ReactElement {
   return (
-    <div role="group" aria-label={label} className="flex flex-wrap pl-px pt-px">
+    <div role="group" aria-label={label} className="flex flex-wrap self-start pl-px pt-px">
       {options.map((option) => (
         <button
           key={option.label}
@@ -24,7 +24,7 @@ export function FilterButtons<Value>({
           aria-pressed={option.value === value}
           onClick={() => onChange(option.value)}
           className={twJoin(
-            '-ml-px -mt-px min-h-11 border px-3 focus-visible:z-10',
+            '-ml-px -mt-px min-h-11 min-w-11 grow border px-3 focus-visible:z-10 group-data-[split=true]/page:text-xs',
             option.value === value ? 'navy-block' : 'bg-card hover:bg-inset',
           )}
         >
