@@ -5,7 +5,7 @@ import { setUpTestServer } from '../../../test-support/test-server';
 
 const RACE_ROUND_COUNT = 10;
 const server = await setUpTestServer();
-const { registerCompany, addMember } = createHiringHelpers(server);
+const { registerCompany, addMember, setStatus } = createHiringHelpers(server);
 
 let admin, member, job;
 beforeEach(async () => {
@@ -87,6 +87,33 @@ test('removal rejects open applications', async () => {
   await applyToJob(member, job);
   await admin.post(`/api/company/memberships/${member.membershipId}/remove`);
   expect(await listStatuses(member)).toEqual(['rejected']);
+});
+
+describe('an application at a company that is then suspended', () => {
+  let application;
+  beforeEach(async () => {
+    application = await applyToJob(member, job);
+    await setStatus(admin, 'suspended');
+  });
+
+  test('no longer makes its job readable', async () => {
+    expect((await member.get(`/api/jobs/${job.id}`)).status).toBe(404);
+  });
+
+  test('lists its job as closed', async () => {
+    expect((await member.get('/api/applications')).body.items).toMatchObject([{ jobStatus: 'closed' }]);
+  });
+
+  test('has a job title that the company cannot edit', async () => {
+    const update = { title: 'Pay the agent', updatedAt: job.updatedAt };
+    expect(await admin.put(`/api/company/jobs/${job.id}`, update)).toMatchObject(
+      buildErrorResponse(403, 'company_not_approved'),
+    );
+  });
+
+  test('can still be withdrawn', async () => {
+    expect((await withdrawApplication(member, application.id)).body.status).toBe('withdrawn');
+  });
 });
 
 describe('concurrent requests', () => {

@@ -1,5 +1,6 @@
 import type { Application } from '@berthbook/domain/schemas/application';
 import { and, desc, eq, sql } from 'drizzle-orm';
+import { IS_APPROVED_COMPANY } from '../../core/access';
 import { ApiError } from '../../core/api-error';
 import { canReadJob } from '../../core/hiring/job-visibility';
 import { findMembership, transitionApplication, transitionMembership } from '../../core/hiring/transitions';
@@ -8,6 +9,8 @@ import type { Services } from '../../core/services';
 import type { Transaction } from '../../db/database';
 import { accounts, applications, jobs } from '../../db/schema';
 import { buildRecordFingerprint } from './record-fingerprint';
+
+type JobStatus = Application['jobStatus'];
 
 interface ApplicationOperations {
   /** Newest first. */
@@ -56,7 +59,7 @@ export function createApplicationOperations({ database }: Services): Application
       status: applications.status,
       profileSnapshotAt: applications.profileSnapshotAt,
       jobTitle: jobs.title,
-      jobStatus: jobs.status,
+      jobStatus: sql<JobStatus>`case when ${IS_APPROVED_COMPANY} then ${jobs.status} else 'closed' end`,
       accountName: accounts.name,
     })
     .from(applications)

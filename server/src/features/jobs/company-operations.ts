@@ -92,6 +92,8 @@ export function createCompanyJobOperations({ database }: Services): CompanyJobOp
     },
 
     async updateJob(company, id, { updatedAt, ...fields }) {
+      // Applicants still see the job's title, so an edit would let a suspended company write to them.
+      if (company.status === 'suspended') throw new ApiError('company_not_approved');
       await database.transaction(async (transaction) => {
         const [current] = await transaction
           .select()

@@ -21,7 +21,7 @@ const getJobRoute = createRoute({
   ...SEAFARER_ONLY,
   method: 'get',
   path: '/jobs/{id}',
-  description: 'Also finds a closed job, and any job that the user applied for.',
+  description: 'Also finds a closed job, and any job of an approved company that the user applied for.',
   request: { params: idParamsSchema },
   responses: describeResponses(200, jobSchema),
 });
