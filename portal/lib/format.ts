@@ -1,8 +1,6 @@
 import { formatDate } from '@berthbook/domain/dates/date-text';
-import { countDaysBetween, toIsoDate, type IsoDate } from '@berthbook/domain/dates/iso-date';
-import { EXPIRY_WINDOW_DAYS } from '@berthbook/domain/rules/document-status';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { parseISO } from 'date-fns/parseISO';
+import { measureDistance } from '@berthbook/domain/dates/distance';
+import { toIsoDate, type IsoDate } from '@berthbook/domain/dates/iso-date';
 
 export function formatNumber(value: number): string {
   return value.toLocaleString('en');
@@ -17,13 +15,9 @@ export function formatTimestamp(timestamp: string): string {
   return formatDate(toIsoDate(new Date(timestamp)));
 }
 
-/** Rounds down, so that a document never looks valid for longer than it is. */
 export function formatDistance(date: IsoDate, today: IsoDate): string {
-  const dayCount = countDaysBetween(today, date);
-  if (Math.abs(dayCount) <= EXPIRY_WINDOW_DAYS) {
-    return new Intl.RelativeTimeFormat('en', { numeric: 'auto' }).format(dayCount, 'day');
-  }
-  return formatDistanceStrict(parseISO(date), parseISO(today), { addSuffix: true, roundingMethod: 'floor' });
+  const { unit, count } = measureDistance(date, today);
+  return new Intl.RelativeTimeFormat('en', { numeric: 'auto' }).format(count, unit);
 }
 
 export function joinDetails(...details: (string | null)[]): string {

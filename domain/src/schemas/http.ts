@@ -31,7 +31,6 @@ export function toFieldErrors(error: z.ZodError): FieldErrors {
 export const pageQuerySchema = z.object({
   cursor: z.base64url(ERROR_MESSAGES.invalid_value).max(2000).optional(),
 });
-export type PageQuery = z.output<typeof pageQuerySchema>;
 
 export const bulkIdsField = z
   .array(idField)
