@@ -5,13 +5,16 @@ import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { refreshHiringQueries, upsertCachedItem } from '@/lib/cache-updates';
 import { useSessionScope } from '@/lib/session-context';
 import type { DialogContent } from '@/store/feedback-store';
+import { sortApplications } from '@berthbook/domain/rules/application-order';
 import type { Application } from '@berthbook/domain/schemas/application';
 import { useTranslation } from 'react-i18next';
 
+/** Newest first, also before the refetch that follows an apply, which appends to the cached list. */
 export function useApplications(): QueryState<Application[]> {
   const { queries } = useSessionScope();
   useRefetchOnFocus(queries.applications);
-  return useListQuery(queries.applications);
+  const query = useListQuery(queries.applications);
+  return { ...query, data: query.data && sortApplications(query.data) };
 }
 
 export function useJobApplication(jobId: string): Application | undefined {
