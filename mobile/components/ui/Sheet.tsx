@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
@@ -12,6 +12,11 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+}
+
+/** Also covers the over-drag padding below the content. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} className="pointer-events-none bg-card" />;
 }
 
 function SheetHandle(): ReactElement {
@@ -44,7 +49,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             accessibilityRole={null}
             accessibilityLabel={null}
             topInset={insets.top}
-            backgroundComponent={null}
+            backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             onClose={onClose}
           >
