@@ -16,7 +16,7 @@ import { ApplicationActions } from './ApplicationActions';
 
 function describeApplicant({ applicant, membership }: CompanyApplication): string {
   if (applicant) return joinDetails(applicant.rank, applicant.nationality);
-  return membership.status === 'pending' ? 'Waiting to be admitted' : 'Record closed';
+  return membership.status === 'pending' ? 'Not admitted' : 'Record closed';
 }
 
 const COLUMNS: TableColumn<CompanyApplication>[] = [

@@ -21,7 +21,7 @@ export function JoinRequestActions({ requests, isPrimary }: JoinRequestActionsPr
         input={ids}
         variant={isPrimary ? 'primary' : 'secondary'}
         icon={Check}
-        label="Activate"
+        label={requests.every(({ origin }) => origin === 'application') ? 'Admit to review' : 'Activate'}
       />
     </div>
   );
