@@ -66,6 +66,10 @@ export const ERROR_MESSAGES = {
   job_closed: 'This job is closed.',
   already_applied: 'You have already applied for this job.',
 
+  message_too_long: `A message holds at most ${LIMITS.messageLength} characters.`,
+  thread_read_only: 'This conversation is read-only.',
+  attachment_limit: `Your company’s attachments have reached the limit of ${LIMITS.attachmentBytesPerCompany / GIBIBYTE} GB.`,
+
   validation_failed: 'Some fields need correcting.',
   malformed_request: 'The request body could not be read.',
   body_too_large: `The request is larger than ${LIMITS.jsonBodyBytes / MEBIBYTE} MB.`,

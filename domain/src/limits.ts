@@ -22,6 +22,8 @@ export const LIMITS = {
   staffInvitationDays: 7,
   bulkItemCount: 200,
   listPageSize: 50,
+  messageLength: 4000,
+  attachmentBytesPerCompany: 10 * GIBIBYTE,
 } as const;
 
 export const IMAGE_ENCODING = { maxEdgePixels: 3000, jpegQuality: 0.85, photoEdgePixels: 800 } as const;

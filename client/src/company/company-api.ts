@@ -1,11 +1,17 @@
 import type { HttpClient } from '../http-client';
 import { createCrewApi, type CrewApi } from './crew-api';
+import { createInboxApi, type InboxApi } from './inbox-api';
 import { createStaffApi, type StaffApi } from './staff-api';
 import { createVacanciesApi, type VacanciesApi } from './vacancies-api';
 
-export type CompanyApi = StaffApi & CrewApi & VacanciesApi;
+export type CompanyApi = StaffApi & CrewApi & VacanciesApi & InboxApi;
 
 /** Staff authenticate with a cookie, so the client's connection has no token. */
 export function createCompanyApi(httpClient: HttpClient): CompanyApi {
-  return { ...createStaffApi(httpClient), ...createCrewApi(httpClient), ...createVacanciesApi(httpClient) };
+  return {
+    ...createStaffApi(httpClient),
+    ...createCrewApi(httpClient),
+    ...createVacanciesApi(httpClient),
+    ...createInboxApi(httpClient),
+  };
 }

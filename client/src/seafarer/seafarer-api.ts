@@ -1,11 +1,17 @@
 import { createHttpClient, type Connection } from '../http-client';
 import { createAuthApi, type AuthApi } from './auth-api';
 import { createHiringApi, type HiringApi } from './hiring-api';
+import { createMessagesApi, type MessagesApi } from './messages-api';
 import { createRecordsApi, type RecordsApi } from './records-api';
 
-export type SeafarerApi = AuthApi & RecordsApi & HiringApi;
+export type SeafarerApi = AuthApi & RecordsApi & HiringApi & MessagesApi;
 
 export function createSeafarerApi(connection: Connection): SeafarerApi {
   const httpClient = createHttpClient(connection);
-  return { ...createAuthApi(httpClient), ...createRecordsApi(httpClient), ...createHiringApi(httpClient) };
+  return {
+    ...createAuthApi(httpClient),
+    ...createRecordsApi(httpClient),
+    ...createHiringApi(httpClient),
+    ...createMessagesApi(httpClient),
+  };
 }

@@ -56,5 +56,6 @@ export const companyOverviewSchema = z.object({
   newApplicationCount: z.int(),
   openJobCount: z.int(),
   memberCount: z.int(),
+  unreadThreadCount: z.int(),
 });
 export type CompanyOverview = z.output<typeof companyOverviewSchema>;
