@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Connection } from '@berthbook/client/http-client';
 import { createSeafarerApi, type SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
 import { assignmentFieldsSchema } from '@berthbook/domain/schemas/assignment';
 import { documentFieldsSchema } from '@berthbook/domain/schemas/document';
@@ -11,16 +12,17 @@ export async function createSeafarer(
   { url: serverUrl }: ProductionServer,
   fullName: string,
   joinCode?: string,
-): Promise<SeafarerApi> {
+): Promise<SeafarerApi & { connection: Connection }> {
   const { token } = await createSeafarerApi({ serverUrl }).registerUser({
     fullName,
     email: `${randomUUID()}@example.com`,
     password: PASSWORD,
     termsAccepted: true,
   });
-  const api = createSeafarerApi({ serverUrl, token });
+  const connection = { serverUrl, token };
+  const api = createSeafarerApi(connection);
   if (joinCode) await api.requestMembership({ joinCode });
-  return api;
+  return { ...api, connection };
 }
 
 /** Adds a scanned passport that expires in 30 days, and a finished assignment of 100 days. */
