@@ -11,7 +11,11 @@ import type { CrewMember, CrewQuery, SeafarerRecord } from '@berthbook/domain/sc
 import type { ListPage } from '@berthbook/domain/schemas/http';
 import type { CompanyJob, CompanyJobQuery } from '@berthbook/domain/schemas/job';
 import type { CompanyMembership } from '@berthbook/domain/schemas/membership';
-import type { QueryKey } from '@tanstack/react-query';
+import type { Message, UnacknowledgedMessage } from '@berthbook/domain/schemas/message';
+import type { CompanyThread, CompanyThreadQuery } from '@berthbook/domain/schemas/thread';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+const INBOX_QUERY_NAMES = ['overview', 'threads', 'thread', 'messages', 'unacknowledgedMessages'];
 
 interface QueryDefinition<Data> {
   queryKey: QueryKey;
@@ -30,9 +34,13 @@ export interface Queries {
   joinRequests: ListDefinition<CompanyMembership>;
   staff: ListDefinition<StaffMember>;
   staffInvitations: ListDefinition<StaffInvitation>;
+  unacknowledgedMessages: ListDefinition<UnacknowledgedMessage>;
   listMembers: (query: CrewQuery) => ListDefinition<CrewMember>;
   listJobs: (query: CompanyJobQuery) => ListDefinition<CompanyJob>;
   listApplications: (query: ApplicationQuery) => ListDefinition<CompanyApplication>;
+  listThreads: (query: CompanyThreadQuery) => ListDefinition<CompanyThread>;
+  listMessages: (threadId: string) => ListDefinition<Message>;
+  getThread: (id: string) => QueryDefinition<CompanyThread | null>;
   getSeafarer: (userId: string) => QueryDefinition<SeafarerRecord | null>;
   getJob: (id: string) => QueryDefinition<CompanyJob | null>;
   getApplication: (id: string) => QueryDefinition<CompanyApplication | null>;
@@ -64,6 +72,10 @@ export function createQueries(api: CompanyApi): Queries {
     },
     staff: { queryKey: ['staff'], fetchPage: api.listStaff },
     staffInvitations: { queryKey: ['staffInvitations'], fetchPage: api.listStaffInvitations },
+    unacknowledgedMessages: {
+      queryKey: ['unacknowledgedMessages'],
+      fetchPage: api.listUnacknowledgedMessages,
+    },
     listMembers: (query) => ({
       queryKey: ['members', query],
       fetchPage: (cursor) => api.listSeafarers({ ...query, cursor }),
@@ -76,8 +88,27 @@ export function createQueries(api: CompanyApi): Queries {
       queryKey: ['applications', query],
       fetchPage: (cursor) => api.listApplications({ ...query, cursor }),
     }),
+    listThreads: (query) => ({
+      queryKey: ['threads', query],
+      fetchPage: (cursor) => api.listThreads({ ...query, cursor }),
+    }),
+    listMessages: (threadId) => ({
+      queryKey: ['messages', threadId],
+      fetchPage: (cursor) => api.listMessages(threadId, cursor),
+    }),
+    getThread: defineRecordQuery('thread', api.getThread),
     getSeafarer: defineRecordQuery('seafarer', api.getSeafarer),
     getJob: defineRecordQuery('job', api.getJob),
     getApplication: defineRecordQuery('application', api.getApplication),
   };
+}
+
+async function refetchWhenIdle(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  // A response in flight may predate the change, and cancelling it would drop a requested page, so await it.
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
+  await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+}
+
+export async function refetchInbox(queryClient: QueryClient): Promise<void> {
+  await Promise.all(INBOX_QUERY_NAMES.map((name) => refetchWhenIdle(queryClient, [name])));
 }

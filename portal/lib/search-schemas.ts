@@ -38,3 +38,8 @@ export const applicationSearchSchema = sortSearchSchema.extend({
   status: toSearchParameter(z.enum(APPLICATION_STATUSES)),
   applicationId: idParameter,
 });
+
+export const inboxSearchSchema = z.object({
+  filter: toSearchParameter(z.enum(['unread', 'unacknowledged'])),
+  threadId: idParameter,
+});

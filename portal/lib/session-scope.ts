@@ -1,6 +1,6 @@
 import { isTransientError } from '@berthbook/client/api-error';
 import { createCompanyApi, type CompanyApi } from '@berthbook/client/company/company-api';
-import { createHttpClient } from '@berthbook/client/http-client';
+import { createHttpClient, type Connection } from '@berthbook/client/http-client';
 import { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { createQueries, type Queries } from './queries';
@@ -10,6 +10,7 @@ const REFETCH_INTERVAL_MS = 30_000;
 type SessionEndReason = 'signedOut' | 'unauthorized';
 
 export interface SessionScope {
+  connection: Connection & { signal: AbortSignal };
   api: CompanyApi;
   queries: Queries;
   queryClient: QueryClient;
@@ -18,9 +19,8 @@ export interface SessionScope {
 
 export function createSessionScope(onEnd: (reason: SessionEndReason) => void): SessionScope {
   const controller = new AbortController();
-  const api = createCompanyApi(
-    createHttpClient({ serverUrl: '', signal: controller.signal, onUnauthorized: handleUnauthorized }),
-  );
+  const connection = { serverUrl: '', signal: controller.signal, onUnauthorized: handleUnauthorized };
+  const api = createCompanyApi(createHttpClient(connection));
   const queries = createQueries(api);
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -47,7 +47,7 @@ export function createSessionScope(onEnd: (reason: SessionEndReason) => void): S
     if (queryClient.getQueryData(queries.session.queryKey)) endSession('unauthorized');
   }
 
-  return { api, queries, queryClient, endSession };
+  return { connection, api, queries, queryClient, endSession };
 }
 
 export const SessionScopeContext = createContext<SessionScope | null>(null);

@@ -2,6 +2,7 @@ import { NotFound, RouteFailure } from '@/components/navigation/RouteFallbacks';
 import { Skeleton } from '@/components/ui/Skeleton';
 import {
   applicationSearchSchema,
+  inboxSearchSchema,
   invitationSearchSchema,
   jobSearchSchema,
   loginSearchSchema,
@@ -61,6 +62,13 @@ const overviewRoute = createRoute({
   getParentRoute: () => signedInRoute,
   path: '/',
   component: lazyRouteComponent(() => import('./OverviewRoute')),
+});
+
+const inboxRoute = createRoute({
+  getParentRoute: () => signedInRoute,
+  path: 'inbox',
+  validateSearch: inboxSearchSchema,
+  component: lazyRouteComponent(() => import('./InboxRoute')),
 });
 
 const joinRequestsRoute = createRoute({
@@ -123,6 +131,7 @@ const routeTree = rootRoute.addChildren([
   acceptInvitationRoute,
   signedInRoute.addChildren([
     overviewRoute,
+    inboxRoute,
     joinRequestsRoute,
     membersRoute,
     jobsRoute,

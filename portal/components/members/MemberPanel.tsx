@@ -1,33 +1,52 @@
+import { MessageDialog, type MessageRequest } from '@/components/inbox/MessageDialog';
 import { SeafarerRecordView } from '@/components/record/SeafarerRecordView';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { Button, ButtonLink } from '@/components/ui/Button';
 import { SidePanel } from '@/components/ui/SidePanel';
+import { useThreads } from '@/hooks/inbox/useThreads';
 import { useRemoveMember, useSeafarerRecord } from '@/hooks/members/useMembers';
 import { useNavigate } from '@tanstack/react-router';
-import { UserMinus } from 'lucide-react';
-import type { ReactElement } from 'react';
+import { SquarePen } from 'lucide-react';
+import { useState, type ReactElement } from 'react';
 
 export function MemberPanel({ userId }: { userId: string }): ReactElement {
   const navigate = useNavigate({ from: '/members' });
   const closePanel = (): void => void navigate({ search: (search) => ({ ...search, userId: undefined }) });
   const { data: record } = useSeafarerRecord(userId);
   const removeMember = useRemoveMember(closePanel);
+  const thread = useThreads({ userId }).data?.[0];
+  const [messageRequest, setMessageRequest] = useState<MessageRequest | null>(null);
   return (
     <SidePanel
       label="Member record"
       onClose={closePanel}
       actions={
         record && (
-          <ActionButton
-            action={removeMember}
-            input={record}
-            variant="secondary"
-            icon={UserMinus}
-            label="Remove member"
-          />
+          <>
+            <Button
+              isCompact
+              icon={SquarePen}
+              label="Write message"
+              onClick={() =>
+                setMessageRequest({ recipients: [{ userId, fullName: record.profile.fullName }] })
+              }
+            />
+            {thread && (
+              <ButtonLink
+                to="/inbox"
+                search={{ threadId: thread.id }}
+                isCompact
+                variant="secondary"
+                label="Messages"
+              />
+            )}
+            <ActionButton action={removeMember} input={record} variant="secondary" label="Remove member" />
+          </>
         )
       }
     >
       <SeafarerRecordView userId={userId} />
+      {messageRequest && <MessageDialog {...messageRequest} onClose={() => setMessageRequest(null)} />}
     </SidePanel>
   );
 }

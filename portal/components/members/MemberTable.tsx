@@ -1,16 +1,17 @@
+import { MessageDialog, type MessageRequest } from '@/components/inbox/MessageDialog';
 import { PagedTable } from '@/components/table/PagedTable';
 import { RowLink, RowSummary } from '@/components/table/RowSummary';
 import type { TableColumn } from '@/components/table/table-model';
 import { Avatar } from '@/components/ui/Avatar';
-import { ButtonLink } from '@/components/ui/Button';
+import { Button, ButtonLink } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { useMembers } from '@/hooks/members/useMembers';
 import { formatTimestamp } from '@/lib/format';
 import type { CrewMember } from '@berthbook/domain/schemas/crew';
 import { useNavigate, useSearch } from '@tanstack/react-router';
-import { SearchX, Users } from 'lucide-react';
-import type { ReactElement } from 'react';
+import { SearchX, SquarePen, Users } from 'lucide-react';
+import { useState, type ReactElement } from 'react';
 
 const COLUMNS: TableColumn<CrewMember>[] = [
   {
@@ -64,6 +65,7 @@ export function MemberTable(): ReactElement {
   const { userId, search, sort, order } = useSearch({ from: '/signed-in/members' });
   const navigate = useNavigate({ from: '/members' });
   const list = useMembers({ search, sort, order });
+  const [messageRequest, setMessageRequest] = useState<MessageRequest | null>(null);
 
   function setSearchText(text: string): void {
     void navigate({ search: (previous) => ({ ...previous, search: text || undefined }), replace: true });
@@ -79,8 +81,20 @@ export function MemberTable(): ReactElement {
         getRowId={(member) => member.userId}
         openRowId={userId}
         isSortedByServer
+        selection={{
+          getRowLabel: ({ fullName }) => fullName,
+          renderActions: (recipients, clearSelection) => (
+            <Button
+              isCompact
+              icon={SquarePen}
+              label="Write notice"
+              onClick={() => setMessageRequest({ recipients, onSent: clearSelection })}
+            />
+          ),
+        }}
         emptyState={<NoMembers isFiltered={Boolean(search) || list.isPlaceholderData} />}
       />
+      {messageRequest && <MessageDialog {...messageRequest} onClose={() => setMessageRequest(null)} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Link, type LinkProps } from '@tanstack/react-router';
 import {
   Briefcase,
   ClipboardList,
+  Inbox,
   LayoutDashboard,
   QrCode,
   ShieldCheck,
@@ -42,6 +43,7 @@ export function AreaLinks(): ReactElement {
   return (
     <nav aria-label="Main" className="flex md:flex-col">
       <AreaLink to="/" label="Overview" icon={LayoutDashboard} />
+      <AreaLink to="/inbox" label="Inbox" icon={Inbox} count={overview?.unreadThreadCount} />
       <AreaLink to="/jobs" label="Jobs" icon={Briefcase} />
       <AreaLink
         to="/applications"

@@ -22,7 +22,10 @@ function CountAnchor({
   return (
     <a
       {...anchorProps}
-      className={twJoin('border p-5 hover:border-link', isFeatured ? 'navy-block border-navy' : 'bg-card')}
+      className={twJoin(
+        'border p-5 hover:border-link',
+        isFeatured ? 'navy-block border-navy max-lg:col-span-2' : 'bg-card',
+      )}
     >
       <Text variant="label" className={twJoin(isFeatured && 'text-gold')}>
         {label}

@@ -5,7 +5,7 @@ import { useOverview } from '@/hooks/company/useCompany';
 import { useToday } from '@/hooks/useToday';
 import { joinDetails } from '@/lib/format';
 import { formatDate } from '@berthbook/domain/dates/date-text';
-import { Briefcase, ClipboardList, UserPlus, Users } from 'lucide-react';
+import { Briefcase, ClipboardList, Inbox, UserPlus, Users } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CountTile } from './CountTile';
 import { JoinRequestsCard, NewApplicationsCard, OpenJobsCard } from './WorkCards';
@@ -22,7 +22,7 @@ export function Overview(): ReactElement {
       </div>
       <QueryGate query={query}>
         {(overview) => (
-          <div className="grid grid-cols-2 gap-4 lg:grid-cols-4">
+          <div className="grid grid-cols-2 gap-4 lg:grid-cols-5">
             <CountTile
               to="/applications"
               search={{ status: 'submitted' }}
@@ -30,6 +30,13 @@ export function Overview(): ReactElement {
               icon={ClipboardList}
               count={overview.newApplicationCount}
               isFeatured
+            />
+            <CountTile
+              to="/inbox"
+              search={{ filter: 'unread' }}
+              label="Unread in inbox"
+              icon={Inbox}
+              count={overview.unreadThreadCount}
             />
             <CountTile
               to="/requests"

@@ -8,7 +8,10 @@ import { BodyCell, HeaderCell, SelectionCell } from './TableCells';
 export interface DataTableProps<Item> extends TableOptions<Item> {
   label: string;
   openRowId?: string;
-  selection?: { getRowLabel: (item: Item) => string; renderActions: (items: Item[]) => ReactNode };
+  selection?: {
+    getRowLabel: (item: Item) => string;
+    renderActions: (items: Item[], clearSelection: () => void) => ReactNode;
+  };
   footer?: ReactNode;
 }
 
@@ -22,6 +25,10 @@ export function DataTable<Item extends RowData>({
   const table = useTableModel(options);
   const selectedItems = table.getSelectedRowModel().rows.map((row) => row.original);
   const isAllSelected = table.getIsAllRowsSelected();
+
+  function clearSelection(): void {
+    table.resetRowSelection(true);
+  }
 
   function setIndeterminate(input: HTMLInputElement | null): void {
     if (input) input.indeterminate = selectedItems.length > 0 && !isAllSelected;
@@ -79,8 +86,8 @@ export function DataTable<Item extends RowData>({
       </div>
       {footer}
       {selection && selectedItems.length > 0 && (
-        <BulkBar selectedCount={selectedItems.length} onClear={() => table.resetRowSelection(true)}>
-          {selection.renderActions(selectedItems)}
+        <BulkBar selectedCount={selectedItems.length} onClear={clearSelection}>
+          {selection.renderActions(selectedItems, clearSelection)}
         </BulkBar>
       )}
     </>

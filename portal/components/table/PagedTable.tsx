@@ -1,4 +1,4 @@
-import { Button } from '@/components/ui/Button';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryGate } from '@/components/ui/QueryGate';
 import type { PagedList } from '@/hooks/usePagedList';
 import type { RowData } from '@tanstack/react-table';
@@ -15,15 +15,7 @@ export function PagedTable<Item extends RowData>({
   emptyState,
   ...tableProps
 }: PagedTableProps<Item>): ReactElement {
-  const footer = list.hasNextPage && (
-    <Button
-      variant="secondary"
-      label="Show more"
-      className="self-center"
-      isBusy={list.isFetchingNextPage}
-      onClick={() => list.fetchNextPage()}
-    />
-  );
+  const footer = <NextPageButton list={list} />;
   return (
     <QueryGate query={list}>
       {(items) =>

@@ -1,19 +1,26 @@
 import { useFeedback } from '@/hooks/useFeedback';
 import { useBlocker } from '@tanstack/react-router';
 
-export function useUnsavedChangesGuard(hasChanges: boolean): void {
+interface UnsavedChangesGuard {
+  /** For leaving without a navigation. Resolves true when the form may be discarded. */
+  confirmDiscard: () => Promise<boolean>;
+}
+
+export function useUnsavedChangesGuard(hasChanges: boolean): UnsavedChangesGuard {
   const { showDialog } = useFeedback();
 
-  async function shouldBlockNavigation(): Promise<boolean> {
+  async function confirmDiscard(): Promise<boolean> {
+    if (!hasChanges) return true;
     const choice = await showDialog({
       title: 'Discard your changes?',
-      message: 'What you typed on this page has not been saved.',
+      message: 'What you typed here will be lost.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       isDestructive: true,
     });
-    return choice !== 'confirm';
+    return choice === 'confirm';
   }
 
-  useBlocker({ shouldBlockFn: shouldBlockNavigation, disabled: !hasChanges });
+  useBlocker({ shouldBlockFn: async () => !(await confirmDiscard()), disabled: !hasChanges });
+  return { confirmDiscard };
 }
