@@ -32,6 +32,14 @@ test.each([
   ['OPERATOR_EMAIL', 'operator'],
   ['PORT', 'http'],
   ['PORT', '70000'],
+  ['APNS_KEY_ID', 'AuthKey_ABC123DEFG.p8'],
+  ['APNS_ENVIRONMENT', 'development'],
 ])('names %s when it is %s', (name, value) => {
   expect(() => parseSettings({ ...REQUIRED_SETTINGS, [name]: value })).toThrow(`${name} must be`);
+});
+
+test('names the missing part of partial APNs credentials', () => {
+  expect(() =>
+    parseSettings({ ...REQUIRED_SETTINGS, APNS_KEY_FILE: 'key.p8', APNS_KEY_ID: 'ABC123DEFG' }),
+  ).toThrow('Invalid settings: APNS_TEAM_ID is not set; APNS_BUNDLE_ID is not set');
 });

@@ -1,0 +1,93 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { fromDrizzle } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { PushSenders } from '../adapters/push/push-sender';
+import type { TaskQueue } from '../adapters/queue/task-queue';
+import type { Database, Transaction } from '../db/database';
+import { devices, sessions } from '../db/schema';
+
+/** The suffix is the version of `QueuedPush`. */
+const QUEUE_NAME = 'push-v1';
+/** Retries for about a day. */
+const RETRY_OPTIONS = { retryLimit: 100, retryDelay: 1, retryBackoff: true, retryDelayMax: 15 * 60 };
+const DELETE_AFTER_SECONDS = 60;
+/** A push passes through Apple or Google and shows on a locked phone, so it never holds the message's text. */
+const PUSH_BODY = 'You have a new message.';
+
+interface PushRequest {
+  userId: string;
+  threadId: string;
+  accountName: string;
+}
+
+/** Names a session instead of a token, because the token can move to another user before delivery. */
+interface QueuedPush extends Omit<PushRequest, 'userId'> {
+  sessionId: string;
+}
+
+interface PushQueueDependencies {
+  database: Database;
+  taskQueue: TaskQueue;
+  logger: Logger;
+  pushSenders: PushSenders;
+}
+
+export interface PushQueue {
+  /** Call it after `taskQueue` has started and before the first `enqueuePush`. */
+  startWorker: () => Promise<void>;
+  /** Each of the user's devices gets one push, and only if `transaction` commits. */
+  enqueuePush: (transaction: Transaction, request: PushRequest) => Promise<void>;
+}
+
+export function createPushQueue({
+  database,
+  taskQueue,
+  logger,
+  pushSenders,
+}: PushQueueDependencies): PushQueue {
+  async function deliverPush({ sessionId, threadId, accountName }: QueuedPush): Promise<void> {
+    const belongsToSession = eq(devices.sessionId, sessionId);
+    const [device] = await database.select().from(devices).where(belongsToSession);
+    const sender = device && pushSenders[device.platform];
+    if (!sender) return;
+
+    const { pushToken, platform } = device;
+    try {
+      const result = await sender.sendPush({ pushToken, threadId, title: accountName, body: PUSH_BODY });
+      if (result === 'accepted') return;
+    } catch (error) {
+      logger.warn({ err: error, platform }, 'Sending push failed');
+      throw error;
+    }
+    await database.delete(devices).where(and(belongsToSession, eq(devices.pushToken, pushToken)));
+    logger.info({ platform }, 'Deleted an invalid push token');
+  }
+
+  return {
+    async startWorker() {
+      await taskQueue.createQueue(QUEUE_NAME, {
+        ...RETRY_OPTIONS,
+        deleteAfterSeconds: DELETE_AFTER_SECONDS,
+        notify: true,
+      });
+      const workerId = await taskQueue.work<QueuedPush>(QUEUE_NAME, async (tasks) => {
+        // Drains a backlog without waiting one polling interval per push.
+        taskQueue.notifyWorker(workerId);
+        for (const { data } of tasks) await deliverPush(data);
+      });
+    },
+
+    async enqueuePush(transaction, { userId, threadId, accountName }) {
+      const userDevices = await transaction
+        .select({ sessionId: devices.sessionId, platform: devices.platform })
+        .from(devices)
+        .innerJoin(sessions, eq(sessions.id, devices.sessionId))
+        .where(eq(sessions.userId, userId));
+      for (const { sessionId, platform } of userDevices) {
+        if (!pushSenders[platform]) continue;
+        const push: QueuedPush = { sessionId, threadId, accountName };
+        await taskQueue.send(QUEUE_NAME, push, { db: fromDrizzle(transaction, sql) });
+      }
+    },
+  };
+}
