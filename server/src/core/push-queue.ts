@@ -11,6 +11,8 @@ const QUEUE_NAME = 'push-v1';
 /** Retries for about a day. */
 const RETRY_OPTIONS = { retryLimit: 100, retryDelay: 1, retryBackoff: true, retryDelayMax: 15 * 60 };
 const DELETE_AFTER_SECONDS = 60;
+/** A retry that falls due raises no NOTIFY, and pg-boss would find it only after 30 seconds. */
+const WORKER_OPTIONS = { notifyPollingIntervalSeconds: 5 };
 /** A push passes through Apple or Google and shows on a locked phone, so it never holds the message's text. */
 const PUSH_BODY = 'You have a new message.';
 
@@ -70,7 +72,7 @@ export function createPushQueue({
         deleteAfterSeconds: DELETE_AFTER_SECONDS,
         notify: true,
       });
-      const workerId = await taskQueue.work<QueuedPush>(QUEUE_NAME, async (tasks) => {
+      const workerId = await taskQueue.work<QueuedPush>(QUEUE_NAME, WORKER_OPTIONS, async (tasks) => {
         // Drains a backlog without waiting one polling interval per push.
         taskQueue.notifyWorker(workerId);
         for (const { data } of tasks) await deliverPush(data);
