@@ -29,6 +29,8 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // Without this file, the Android app builds and runs without push.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: markForeground, backgroundColor: colors.light.navy },
     permissions: ['android.permission.CAMERA'],

@@ -1,3 +1,5 @@
+import { createPushService } from '@/services/push/platform-push-service';
+import type { PushService } from '@/services/push/push-service';
 import { createReminderService } from '@/services/reminders/platform-reminder-service';
 import type { ReminderService } from '@/services/reminders/reminder-service';
 import { createSharingService } from '@/services/sharing/platform-sharing-service';
@@ -17,6 +19,7 @@ export interface DeviceServices {
   media: MediaService;
   haptics: Haptics;
   reminders: ReminderService;
+  push: PushService;
   sharing: SharingService;
   tabs: TabCoordinator;
   generateId: () => string;
@@ -28,6 +31,7 @@ export function createDeviceServices(): DeviceServices {
     media: createMediaService(),
     haptics: createHaptics(),
     reminders: createReminderService(),
+    push: createPushService(),
     sharing: createSharingService(),
     tabs: createTabCoordinator(),
     generateId: randomUUID,

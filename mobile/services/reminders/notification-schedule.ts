@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { subscribeToTaps } from '../notifications/notification-taps';
 import type { Reminder, ReminderSchedule, ScheduleOptions } from './reminder-service';
 
 export const CHANNEL_ID = 'expiry-reminders';
@@ -18,26 +19,6 @@ function toReminder({ identifier, content }: Notifications.NotificationRequest):
     title: content.title ?? '',
     body: content.body ?? '',
   };
-}
-
-function subscribeToTaps({ onOpen, signal }: ScheduleOptions): void {
-  let lastDeliveryKey: string | null = null;
-
-  function handleResponse(response: Notifications.NotificationResponse | null): void {
-    if (!response || !isReminderRequest(response.notification.request)) return;
-    // The module would otherwise report this response again at the next sign-in.
-    Notifications.clearLastNotificationResponse();
-    // A launch tap can arrive both as the last response and as an event.
-    const { request, date } = response.notification;
-    const deliveryKey = `${request.identifier}@${date}`;
-    if (deliveryKey === lastDeliveryKey) return;
-    lastDeliveryKey = deliveryKey;
-    onOpen(toReminder(request).documentId);
-  }
-
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-  signal.addEventListener('abort', () => subscription.remove());
-  handleResponse(Notifications.getLastNotificationResponse());
 }
 
 async function listPending(): Promise<Reminder[]> {
@@ -64,7 +45,7 @@ async function clearReminders(): Promise<void> {
 }
 
 /** Sets no foreground handler: there is one per app, and the library's default shows every notification. */
-export function openNotificationSchedule(options: ScheduleOptions): ReminderSchedule {
-  subscribeToTaps(options);
+export function openNotificationSchedule({ onOpen, signal }: ScheduleOptions): ReminderSchedule {
+  subscribeToTaps(isReminderRequest, (request) => onOpen(toReminder(request).documentId), signal);
   return { listPending, scheduleReminder, cancelReminder, clearReminders };
 }

@@ -1,6 +1,7 @@
 import type { KeyValueStore } from '../device-storage/device-storage';
+import type { ChannelPermission, NotificationPermission } from '../notifications/notification-permission';
 
-export type ReminderPermission = 'granted' | 'denied' | 'undetermined';
+export type ReminderPermission = NotificationPermission;
 
 export interface Reminder {
   id: string;
@@ -30,14 +31,9 @@ export interface ScheduleOptions {
   signal: AbortSignal;
 }
 
-export interface ReminderService {
+export interface ReminderService extends ChannelPermission {
   /** Whether `scheduleReminder` needs a granted permission. */
   requiresPermission: boolean;
-  /** Sets the name under which the system's settings list reminders. Precedes prompting and scheduling. */
-  registerChannel: (name: string) => Promise<void>;
-  getPermission: () => Promise<ReminderPermission>;
-  /** Resolves once the user has answered the system's prompt. */
-  requestPermission: () => Promise<void>;
   /** Null where an app cannot open the system's settings. */
   openSettings: (() => Promise<void>) | null;
   openSchedule: (options: ScheduleOptions) => ReminderSchedule;
