@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createSeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
 import { applicationSchema } from '@berthbook/domain/schemas/application';
+import { threadSchema } from '@berthbook/domain/schemas/thread';
 import { describe, expect, test } from 'vitest';
 import { createHiringHelpers, postJob } from '../../server/test-support/hiring';
 import { buildRegistration, setUpTestServer } from '../../server/test-support/test-server';
@@ -73,6 +74,23 @@ describe.each([
     const { api, job } = await arrangeMember();
     applicationSchema.parse(await api.applyToJob(job.id));
     await expect(api.applyToJob(job.id)).rejects.toMatchObject({ status: 409, code: 'already_applied' });
+  });
+
+  test('activation opens a writable thread beside the default one', async () => {
+    const { api } = await arrangeMember();
+    const threads = threadSchema.array().parse((await api.listThreads()).items);
+    expect(
+      threads.map(({ isDefault, isWritable, unreadCount }) => [isDefault, isWritable, unreadCount]).sort(),
+    ).toEqual([
+      [false, true, 1],
+      [true, false, 1],
+    ]);
+  });
+
+  test('leaving makes the thread read-only', async () => {
+    const { api, membership } = await arrangeMember();
+    await api.leaveMembership(membership.id);
+    expect((await api.listThreads()).items).toMatchObject([{ isWritable: false }, { isWritable: false }]);
   });
 
   test("leaving removes the company's jobs", async () => {

@@ -1,14 +1,13 @@
-import { createFileCache, type FileCache, type RemoteFile } from '@/sync/file-cache';
+import { createFileCache, type FileCache } from '@/sync/file-cache';
 import { buildDocumentViews, type DocumentView } from '@/sync/outbox/document-view';
 import { openOutbox, type Outbox } from '@/sync/outbox/outbox';
 import { listUploadablePages } from '@/sync/outbox/page-sender';
 import type { DocumentRecord } from '@berthbook/domain/schemas/document';
-import type { ListPage } from '@berthbook/domain/schemas/http';
-import type { Profile } from '@berthbook/domain/schemas/profile';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createDocumentCache } from './document-cache';
-import { FILE_KEY_PREFIX } from './queries';
+import { listOfflineFiles } from './offline-files';
+import { FILE_KEY_PREFIX, getCachedItems } from './queries';
 import { isPersistedDataEvent } from './query-persistence';
 import { createReminderScheduler, type ReminderScheduler } from './reminder-scheduler';
 import type { ScopeDependencies, SessionCore } from './session-core';
@@ -19,16 +18,6 @@ export interface DocumentSync {
   reminders: ReminderScheduler;
   /** `documents` is undefined while neither the server nor the outbox has supplied any. */
   documentStore: StoreApi<{ documents: DocumentView[] | undefined }>;
-}
-
-/** Small images first, so that lists are complete long before every scan is. */
-function listOfflineFiles(profile: Profile, documents: DocumentRecord[]): RemoteFile[] {
-  const pages = documents.flatMap((document) => document.pages);
-  const smallImageUrls = [profile.photoUrl ?? [], pages.map((page) => page.thumbnailUrl)].flat();
-  return [
-    ...smallImageUrls.map((url) => ({ url, contentType: 'image/jpeg' as const, byteSize: 0 })),
-    ...pages,
-  ];
 }
 
 /** Connects the outbox, the offline files and the reminders to the events that drive them. */
@@ -67,7 +56,7 @@ export async function startDocumentSync(
   });
 
   function getServerDocuments(): DocumentRecord[] | undefined {
-    return queryClient.getQueryData<ListPage<DocumentRecord>>(queries.documents.queryKey)?.items;
+    return getCachedItems(queryClient, queries.documents);
   }
 
   function publishDocuments(): DocumentView[] {
@@ -85,11 +74,10 @@ export async function startDocumentSync(
   function handleDataChange(): void {
     if (signal.aborted) return;
     const documents = publishDocuments();
-    const serverDocuments = getServerDocuments();
-    const profile = queryClient.getQueryData<Profile>(queries.profile.queryKey);
+    const offlineFiles = listOfflineFiles(core);
     // An unknown list is not an empty one: it must not cancel reminders or delete files.
-    if (serverDocuments) reminders.reconcile(documents);
-    if (serverDocuments && profile) fileCache.mirrorFiles(listOfflineFiles(profile, serverDocuments));
+    if (getServerDocuments()) reminders.reconcile(documents);
+    if (offlineFiles) fileCache.mirrorFiles(offlineFiles);
   }
 
   function resumeTransfers(): void {

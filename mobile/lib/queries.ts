@@ -5,7 +5,9 @@ import type { Assignment } from '@berthbook/domain/schemas/assignment';
 import type { DocumentRecord } from '@berthbook/domain/schemas/document';
 import type { Job } from '@berthbook/domain/schemas/job';
 import type { Membership } from '@berthbook/domain/schemas/membership';
+import type { Message } from '@berthbook/domain/schemas/message';
 import type { Profile } from '@berthbook/domain/schemas/profile';
+import type { Thread } from '@berthbook/domain/schemas/thread';
 import type { QueryClient } from '@tanstack/react-query';
 
 export interface CachedQuery<Data> {
@@ -23,19 +25,22 @@ export interface Queries {
   memberships: ListQuery<Membership>;
   jobs: ListQuery<Job>;
   applications: ListQuery<Application>;
+  threads: ListQuery<Thread>;
 }
 
 /** Queries whose key starts with this are written to the device. */
 export const PERSISTED_KEY_PREFIX = 'persisted';
 export const FILE_KEY_PREFIX = 'file';
 export const JOB_KEY_PREFIX = 'job';
+export const RECENT_MESSAGES_KEY = [PERSISTED_KEY_PREFIX, 'messages'];
+export const EARLIER_MESSAGES_KEY = ['earlier-messages'];
 
 /** Passing the cached list lets the server answer 304. */
 function defineListQuery<Item>(
-  name: string,
+  name: string | string[],
   fetchList: (cachedList?: VersionedList<Item>) => Promise<VersionedList<Item>>,
 ): ListQuery<Item> {
-  const queryKey = [PERSISTED_KEY_PREFIX, name];
+  const queryKey = [PERSISTED_KEY_PREFIX, name].flat();
   return { queryKey, queryFn: ({ client }) => fetchList(client.getQueryData(queryKey)) };
 }
 
@@ -47,5 +52,19 @@ export function createQueries(api: SeafarerApi): Queries {
     memberships: defineListQuery('memberships', api.listMemberships),
     jobs: defineListQuery('jobs', api.listJobs),
     applications: defineListQuery('applications', api.listApplications),
+    threads: defineListQuery('threads', api.listThreads),
   };
+}
+
+export function createRecentMessagesQuery(api: SeafarerApi, threadId: string): ListQuery<Message> {
+  return defineListQuery(['messages', threadId], (cachedList) =>
+    api.listRecentMessages(threadId, cachedList),
+  );
+}
+
+export function getCachedItems<Item>(
+  queryClient: QueryClient,
+  { queryKey }: ListQuery<Item>,
+): Item[] | undefined {
+  return queryClient.getQueryData<VersionedList<Item>>(queryKey)?.items;
 }

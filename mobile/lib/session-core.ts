@@ -1,3 +1,4 @@
+import type { BackendConnection } from '@/services/backend/backend';
 import type { DeviceServices } from '@/services/device-services';
 import type { StorageArea } from '@/services/device-storage/device-storage';
 import type { Services } from '@/services/services';
@@ -26,6 +27,7 @@ export interface SessionCore {
   session: StoredSession;
   /** Aborts when the session ends. */
   signal: AbortSignal;
+  connection: BackendConnection;
   api: SeafarerApi;
   device: DeviceServices;
   cacheArea: StorageArea;
@@ -40,10 +42,10 @@ export interface SessionCore {
 export async function openSessionCore(
   { services, sessionStore }: ScopeDependencies,
   session: StoredSession,
-  connection: { signal: AbortSignal; onUnauthorized: () => void },
+  { signal, onUnauthorized }: { signal: AbortSignal; onUnauthorized: () => void },
 ): Promise<SessionCore> {
-  const { signal } = connection;
-  const api = services.backend.createApi({ ...connection, token: session.token });
+  const connection = { token: session.token, signal, onUnauthorized };
+  const api = services.backend.createApi(connection);
   const device = await services.loadDeviceServices();
   const cacheArea = device.storage.openArea(`cache-v1-${session.user.id}`, session);
   const queries = createQueries(api);
@@ -55,6 +57,7 @@ export async function openSessionCore(
   return {
     session,
     signal,
+    connection,
     api,
     device,
     cacheArea,

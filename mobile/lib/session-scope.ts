@@ -2,10 +2,13 @@ import { clearStorageArea } from '@/services/device-storage/device-storage';
 import type { StoredSession } from '@/services/session-storage/session-storage';
 import type { SignOutReason } from '@/store/session-store';
 import { startDocumentSync, type DocumentSync } from './document-sync';
+import { startMessageSync, type MessageSync } from './message-sync';
+import { startPushRegistration } from './push-registration';
 import { openSessionCore, type ScopeDependencies, type SessionCore } from './session-core';
 
 /** What exists for one session. No part of it is shared with the next. */
-export interface SessionScope extends SessionCore, DocumentSync {
+export interface SessionScope extends SessionCore, DocumentSync, MessageSync {
+  requestPushPermission: () => void;
   closeScope: (reason: SignOutReason) => Promise<void>;
 }
 
@@ -29,5 +32,11 @@ export async function openSessionScope(
     await clearStorageArea(core.reminderArea);
   }
 
-  return { ...core, ...documentSync, closeScope };
+  return {
+    ...core,
+    ...documentSync,
+    ...startMessageSync(dependencies, core),
+    ...startPushRegistration(core),
+    closeScope,
+  };
 }

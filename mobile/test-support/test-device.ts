@@ -7,6 +7,7 @@ import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
 import { randomUUID } from 'node:crypto';
 import { guardCalls } from '../../dev/stand-ins/memory-backend/guard-calls';
 import { createMemoryBackend } from '../../dev/stand-ins/memory-backend/memory-backend';
+import { SAMPLE_JOIN_CODE } from '../../dev/stand-ins/memory-backend/sample-company';
 import {
   createMemoryDeviceStorage,
   createMemoryKeyValueStore,
@@ -14,6 +15,7 @@ import {
   readMemoryFile,
   type MemoryFileSystem,
 } from './memory-device-storage';
+import { createMemoryPushService } from './memory-push-service';
 import { createMemoryReminderService } from './memory-reminder-service';
 import { createScriptedMediaService, type ScriptedMediaService } from './scripted-media-service';
 import { createSwitchableNetwork, type SwitchableNetwork } from './switchable-network';
@@ -57,6 +59,7 @@ export function createTestDevice(): TestDevice {
     reminders,
     sharing: { shareFile: jest.fn(), shareBytes: jest.fn() },
     tabs: createTabCoordinator(),
+    push: createMemoryPushService(),
     generateId: randomUUID,
   };
   const services: Services = {
@@ -91,4 +94,12 @@ export async function createSignedInDevice(): Promise<TestDevice & { api: Seafar
   const session = await device.backend.createApi({}).registerUser({ ...SEAFARER, termsAccepted: true });
   await device.services.sessionStorage.saveSession({ ...session, isPersistent: true });
   return { ...device, api: device.backend.createApi({ token: session.token }) };
+}
+
+/** Signed in as an active member of the sample company. */
+export async function createMemberDevice(): ReturnType<typeof createSignedInDevice> {
+  const device = await createSignedInDevice();
+  await device.api.requestMembership({ joinCode: SAMPLE_JOIN_CODE });
+  device.backend.activateMemberships();
+  return device;
 }

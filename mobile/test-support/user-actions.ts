@@ -28,7 +28,7 @@ export async function chooseOption(pickerLabel: string, option: string): Promise
 /** Navigates through the menu of an area's top screen. */
 export async function openArea(name: string): Promise<void> {
   await pressControl('Menu');
-  await pressControl(name);
+  await pressControl(new RegExp(`^${name}`));
 }
 
 export async function switchNetwork({ network }: TestDevice, state: 'online' | 'offline'): Promise<void> {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { SAMPLE_JOIN_CODE } from '../../dev/stand-ins/memory-backend/sample-company';
 import { renderApp } from '../test-support/render-app';
-import { createSignedInDevice } from '../test-support/test-device';
+import { createMemberDevice, createSignedInDevice } from '../test-support/test-device';
 import {
   chooseOption,
   confirmDialog,
@@ -13,13 +13,6 @@ import {
 
 const MEMBER_JOB = 'Chief Officer, crude trade';
 const COMMUNITY_JOB = 'Bosun, feeder service';
-
-async function createMemberDevice() {
-  const device = await createSignedInDevice();
-  await device.api.requestMembership({ joinCode: SAMPLE_JOIN_CODE });
-  device.backend.activateMemberships();
-  return device;
-}
 
 test("acceptance check 9: a join code makes a pending membership, and activation shows the company's jobs", async () => {
   const device = await createSignedInDevice();

@@ -64,7 +64,7 @@ export async function openArea(page: Page, name: string): Promise<void> {
       .click();
   } else {
     await getControl(page, 'Menu').click();
-    await pressDialogButton(page, name);
+    await page.getByRole('dialog').getByRole('button', { name }).click();
   }
   await expect(page.getByRole('heading', { level: 1 })).toContainText(name);
 }

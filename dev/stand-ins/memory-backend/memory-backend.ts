@@ -1,5 +1,7 @@
 import { createOfflineError } from '@berthbook/client/api-error';
 import type { Connection } from '@berthbook/client/http-client';
+import type { RealtimeClient } from '@berthbook/client/realtime';
+import type { RecordsApi } from '@berthbook/client/seafarer/records-api';
 import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
 import { ERROR_MESSAGES } from '@berthbook/domain/errors';
 import { LIMITS } from '@berthbook/domain/limits';
@@ -15,19 +17,21 @@ import { createApiError, parseRequest } from './api-errors';
 import type { BackendPlatform } from './backend-platform';
 import { guardCalls } from './guard-calls';
 import { createMemoryHiring, type MemoryHiring } from './hiring-api';
-import { createUserApi, type UserApi } from './user-api';
+import { createMemoryMessaging, type MemoryMessaging } from './messaging';
+import { createUserApi } from './user-api';
 
 const UNREGISTERED_USER_NAME = 'Sample Seafarer';
 
 interface Seafarer {
   user: User;
-  api: UserApi & MemoryHiring['api'];
+  api: RecordsApi & MemoryHiring['api'] & MemoryMessaging;
   activateMembership: () => void;
 }
 
 interface MemoryBackend {
   serverUrl: string;
   createApi: (connection: Omit<Connection, 'serverUrl'>) => SeafarerApi;
+  connectRealtime: (connection: Omit<Connection, 'serverUrl'>) => Promise<RealtimeClient>;
   /** Accepts every pending request to join the sample company. */
   activateMemberships: () => void;
 }
@@ -47,7 +51,15 @@ export function createMemoryBackend(platform: BackendPlatform): MemoryBackend {
       deletionRequestedAt: null,
     };
     const { api, activateMembership } = createMemoryHiring(user.id, platform.generateId);
-    return { user, api: { ...createUserApi(user.id, fullName, platform), ...api }, activateMembership };
+    return {
+      user,
+      api: {
+        ...createUserApi(user.id, fullName, platform),
+        ...api,
+        ...createMemoryMessaging(api, platform.generateId),
+      },
+      activateMembership,
+    };
   }
 
   function createSeafarer(email: string, fullName: string): Seafarer {
@@ -76,24 +88,33 @@ export function createMemoryBackend(platform: BackendPlatform): MemoryBackend {
     return startSession(seafarersByEmail.get(email) ?? createSeafarer(email, UNREGISTERED_USER_NAME));
   }
 
+  function createApi({
+    token = '',
+    signal,
+    onUnauthorized,
+  }: Omit<Connection, 'serverUrl'>): SeafarerApi & MemoryMessaging {
+    function assertAuthorized(): void {
+      if (signal?.aborted) throw createOfflineError();
+      if (seafarersByToken.has(token)) return;
+      onUnauthorized?.();
+      throw createApiError(401, 'unauthorized');
+    }
+
+    async function logOut(): Promise<void> {
+      seafarersByToken.delete(token);
+    }
+
+    const userApi = seafarersByToken.get(token)?.api ?? anonymousApi;
+    return { registerUser, logIn, ...guardCalls({ ...userApi, logOut }, assertAuthorized) };
+  }
+
   return {
     serverUrl: '',
+    createApi,
+    connectRealtime: async (connection) => ({
+      sendMessage: createApi(connection).sendMessage,
+      reconnectNow: () => undefined,
+    }),
     activateMemberships: () => seafarersByEmail.forEach((seafarer) => seafarer.activateMembership()),
-
-    createApi({ token = '', signal, onUnauthorized }) {
-      function assertAuthorized(): void {
-        if (signal?.aborted) throw createOfflineError();
-        if (seafarersByToken.has(token)) return;
-        onUnauthorized?.();
-        throw createApiError(401, 'unauthorized');
-      }
-
-      async function logOut(): Promise<void> {
-        seafarersByToken.delete(token);
-      }
-
-      const userApi = seafarersByToken.get(token)?.api ?? anonymousApi;
-      return { registerUser, logIn, ...guardCalls({ ...userApi, logOut }, assertAuthorized) };
-    },
   };
 }

@@ -1,6 +1,4 @@
-import type { AuthApi } from '@berthbook/client/seafarer/auth-api';
-import type { HiringApi } from '@berthbook/client/seafarer/hiring-api';
-import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
+import type { RecordsApi } from '@berthbook/client/seafarer/records-api';
 import { toIsoDate } from '@berthbook/domain/dates/iso-date';
 import { ERROR_MESSAGES } from '@berthbook/domain/errors';
 import { conflictsWithOpenAssignment } from '@berthbook/domain/rules/service-spans';
@@ -11,11 +9,8 @@ import type { BackendPlatform } from './backend-platform';
 import { createDocumentsApi } from './documents-api';
 import { applyUpdate, createRecordTable } from './record-table';
 
-export type UserApi = Omit<SeafarerApi, keyof AuthApi | keyof HiringApi>;
-const profileUpdateSchema = createProfileUpdateSchema(() => toIsoDate(new Date()));
-
 /** Holds one user's records and serves the calls that need a session. */
-export function createUserApi(userId: string, fullName: string, platform: BackendPlatform): UserApi {
+export function createUserApi(userId: string, fullName: string, platform: BackendPlatform): RecordsApi {
   const { generateId } = platform;
   const createdAt = new Date().toISOString();
 

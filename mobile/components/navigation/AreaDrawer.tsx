@@ -1,9 +1,11 @@
+import { UnreadCount } from '@/components/messages/UnreadCount';
 import { Avatar } from '@/components/profile/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { mergeClasses } from '@/components/ui/merge-classes';
 import { NavyBlock, ThemeRoot } from '@/components/ui/PaletteScope';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useUnreadCount } from '@/hooks/messages/useThreads';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { useFileUri } from '@/hooks/useFileUri';
 import { navigateToArea } from '@/lib/navigation';
@@ -42,6 +44,7 @@ function DrawerHeader(): ReactElement {
 export function AreaDrawer({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const pathname = usePathname();
+  const unreadCount = useUnreadCount();
   const insets = useSafeAreaInsets();
 
   function openDestination(href: Href): void {
@@ -78,6 +81,11 @@ export function AreaDrawer({ onClose }: { onClose: () => void }): ReactElement {
                   <Text variant="strong" className="flex-1">
                     {t(`areas.${name}`)}
                   </Text>
+                  {name === 'messages' && (
+                    <View>
+                      <UnreadCount count={unreadCount} />
+                    </View>
+                  )}
                 </Touchable>
               ))}
             </View>

@@ -1,4 +1,4 @@
-import { useIsForeground } from '@/hooks/scanner/useIsForeground';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {

@@ -1,4 +1,4 @@
-import { useIsForeground } from '@/hooks/scanner/useIsForeground';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useEffect, useRef, useState, type MouseEvent, type ReactElement } from 'react';
 import type { ViewfinderProps } from './viewfinder-props';
 

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 export function useJoinForm(initialCode: string): SchemaForm<JoinRequest, JoinRequest> {
   const { t } = useTranslation();
-  const { api, session, queryClient, queries } = useSessionScope();
+  const { api, session, queryClient, queries, requestPushPermission } = useSessionScope();
   const { showDialog, showToast } = useFeedback();
 
   return useSchemaForm({
@@ -23,6 +23,7 @@ export function useJoinForm(initialCode: string): SchemaForm<JoinRequest, JoinRe
       });
       if (result !== 'confirm') return;
       upsertCachedItem(queryClient, queries.memberships, await api.requestMembership(request));
+      requestPushPermission();
       showToast(t('accounts.requestSent'));
       router.dismissTo('/accounts');
     },

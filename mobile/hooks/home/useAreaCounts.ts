@@ -1,6 +1,7 @@
 import { useMemberships } from '@/hooks/accounts/useMemberships';
 import { useAssignments } from '@/hooks/assignments/useAssignments';
 import { useDocuments } from '@/hooks/documents/useDocuments';
+import { useUnreadCount } from '@/hooks/messages/useThreads';
 import { useSessionScope } from '@/lib/session-context';
 import { useQuery } from '@tanstack/react-query';
 
@@ -12,5 +13,6 @@ export function useAreaCounts(): Record<string, number | string | undefined> {
     documents: useDocuments().data?.length,
     assignments: useAssignments().data?.length,
     jobs: jobList?.nextCursor ? `${jobList.items.length}+` : jobList?.items.length,
+    messages: useUnreadCount(),
   };
 }

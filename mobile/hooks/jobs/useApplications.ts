@@ -37,8 +37,12 @@ function useApplicationAction(sendRequest: () => Promise<Application>, confirmat
 }
 
 export function useApplyToJob(jobId: string): Action {
-  const { api } = useSessionScope();
-  return useApplicationAction(() => api.applyToJob(jobId));
+  const { api, requestPushPermission } = useSessionScope();
+  return useApplicationAction(async () => {
+    const application = await api.applyToJob(jobId);
+    requestPushPermission();
+    return application;
+  });
 }
 
 export function useWithdrawApplication({ id, jobTitle }: Application): Action {

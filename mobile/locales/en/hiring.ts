@@ -86,8 +86,4 @@ export const hiring = {
     withdrawTitle: 'Withdraw this application?',
     withdrawMessage: 'You cannot apply for {{jobTitle}} again afterwards.',
   },
-  messages: {
-    emptyTitle: 'No messages yet',
-    emptyMessage: 'Join a company to get its travel and assignment notices and to write to its staff.',
-  },
 };

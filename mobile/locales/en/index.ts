@@ -4,6 +4,7 @@ import { common } from './common';
 import { documents } from './documents';
 import { errors } from './errors';
 import { hiring } from './hiring';
+import { messages } from './messages';
 import { profile } from './profile';
 import { reminders } from './reminders';
 import { scanner } from './scanner';
@@ -18,6 +19,7 @@ export const en = {
   ...reminders,
   ...assignments,
   ...hiring,
+  ...messages,
 };
 
 export type Translation = typeof en;

@@ -1,4 +1,5 @@
 import type { Connection } from '@berthbook/client/http-client';
+import type { RealtimeClient, RealtimeListeners } from '@berthbook/client/realtime';
 import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
 
 export type BackendConnection = Omit<Connection, 'serverUrl'>;
@@ -6,4 +7,5 @@ export type BackendConnection = Omit<Connection, 'serverUrl'>;
 export interface Backend {
   serverUrl: string;
   createApi: (connection: BackendConnection) => SeafarerApi;
+  connectRealtime: (connection: BackendConnection, listeners: RealtimeListeners) => Promise<RealtimeClient>;
 }

@@ -1,21 +1,23 @@
+import { ThreadList } from '@/components/messages/ThreadList';
 import { AreaScreen } from '@/components/navigation/AreaScreen';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryGate } from '@/components/ui/QueryGate';
 import { ScrollPage } from '@/components/ui/ScrollPage';
-import MessageSquare from 'lucide-react-native/icons/message-square';
+import { useThreads } from '@/hooks/messages/useThreads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export default function MessagesScreen(): ReactElement {
   const { t } = useTranslation();
+  const query = useThreads();
   return (
     <AreaScreen title={t('areas.messages')}>
-      <ScrollPage>
-        <EmptyState
-          icon={MessageSquare}
-          title={t('messages.emptyTitle')}
-          message={t('messages.emptyMessage')}
-        />
-      </ScrollPage>
+      <QueryGate query={query}>
+        {(threads) => (
+          <ScrollPage onRefresh={query.refetch}>
+            <ThreadList threads={threads} />
+          </ScrollPage>
+        )}
+      </QueryGate>
     </AreaScreen>
   );
 }
