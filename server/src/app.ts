@@ -13,6 +13,7 @@ import { createAssignmentRoutes } from './features/assignments/routes';
 import { createAuthRoutes } from './features/auth/routes';
 import { createCompanyRoutes } from './features/companies/routes';
 import { createCrewRoutes } from './features/crew/routes';
+import { createDeviceRoutes } from './features/devices/routes';
 import { createDocumentRoutes } from './features/documents/routes';
 import { createFileRoutes } from './features/files/routes';
 import { createHealthRoutes } from './features/health/routes';
@@ -20,6 +21,8 @@ import { createCompanyJobRoutes } from './features/jobs/company-routes';
 import { createJobRoutes } from './features/jobs/routes';
 import { createCompanyMembershipRoutes } from './features/memberships/company-routes';
 import { createMembershipRoutes } from './features/memberships/routes';
+import { createInboxRoutes } from './features/messages/company-routes';
+import { createMessageRoutes } from './features/messages/routes';
 import { createProfileRoutes } from './features/profile/routes';
 import { createStaffInvitationRoutes } from './features/staff/invitation-routes';
 import { createStaffRoutes } from './features/staff/routes';
@@ -37,6 +40,8 @@ const ROUTE_FACTORIES = [
   createMembershipRoutes,
   createJobRoutes,
   createApplicationRoutes,
+  createMessageRoutes,
+  createDeviceRoutes,
   createCompanyRoutes,
   createStaffRoutes,
   createStaffInvitationRoutes,
@@ -44,6 +49,7 @@ const ROUTE_FACTORIES = [
   createCrewRoutes,
   createCompanyJobRoutes,
   createCompanyApplicationRoutes,
+  createInboxRoutes,
   createFileRoutes,
   createHealthRoutes,
 ];

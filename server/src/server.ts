@@ -5,8 +5,10 @@ import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app';
 import { startSweeper } from './core/files/sweeper';
 import { createMailQueue, startMailWorker } from './core/mail-queue';
+import type { Realtime } from './core/realtime/realtime';
 import { createServices, type Adapters, type Services } from './core/services';
 import { migrateDatabase, type Database } from './db/database';
+import { createSendOperations } from './features/messages/send-operations';
 import type { Settings } from './settings';
 
 // A 10 MiB upload takes 22 minutes at 64 kbit/s; Node's default allows 5.
@@ -26,16 +28,16 @@ function getServerUrl(httpServer: Server): string {
   return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
 }
 
-async function closeHttpServer(httpServer: Server): Promise<void> {
+async function closeHttpServer(httpServer: Server, realtime: Realtime): Promise<void> {
   const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-  await once(httpServer.close(), 'close');
+  await realtime.close();
   clearTimeout(shutdownTimer);
 }
 
 /** Migrates the database, then listens. A `PORT` of 0 selects a free port. */
 export async function startServer(settings: Settings, adapters: Adapters): Promise<RunningServer> {
   const services = createServices(settings, adapters);
-  const { database, taskQueue } = services;
+  const { database, taskQueue, pushQueue, realtime } = services;
   const app = createApp(services);
   const handleRequest = getRequestListener(app.fetch);
   const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS });
@@ -47,8 +49,11 @@ export async function startServer(settings: Settings, adapters: Adapters): Promi
     await taskQueue.start();
     await createMailQueue(taskQueue);
     await startMailWorker(services, adapters.mailer);
+    await pushQueue.startWorker();
+    await realtime.start(httpServer, createSendOperations(services).sendToThread);
     await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   } catch (error) {
+    await realtime.close();
     await taskQueue.stop({ graceful: false });
     await database.$client.end();
     throw error;
@@ -56,7 +61,7 @@ export async function startServer(settings: Settings, adapters: Adapters): Promi
   const stopSweeper = startSweeper(services);
 
   async function close(): Promise<void> {
-    await Promise.all([closeHttpServer(httpServer), stopSweeper()]);
+    await Promise.all([closeHttpServer(httpServer, realtime), stopSweeper()]);
     await taskQueue.stop({ timeout: SHUTDOWN_TIMEOUT_MS });
     await database.$client.end();
   }

@@ -6,6 +6,7 @@ import { sessionSchema, type RegistrationRequest, type Session } from '@berthboo
 import { pino } from 'pino';
 import { afterAll } from 'vitest';
 import { createSmtpMailer } from '../src/adapters/mail/smtp-mailer';
+import type { Push, PushSender } from '../src/adapters/push/push-sender';
 import { createDiskStorage } from '../src/adapters/storage/disk-storage';
 import type { FileStorage } from '../src/adapters/storage/file-storage';
 import { startServer, type RunningServer } from '../src/server';
@@ -22,6 +23,9 @@ export interface TestServer extends RunningServer {
   storage: FileStorage;
   smtpListener: SmtpListener;
   logLines: string[];
+  /** Serves iOS and Android, and appends to `sentPushes`. */
+  pushSender: PushSender;
+  sentPushes: Push[];
   registerSeafarer: () => Promise<TestClient & Session>;
   countStoredFiles: () => Promise<number>;
 }
@@ -54,7 +58,15 @@ export async function startTestServer(databaseUrl: string, sharedStorage?: FileS
     OPERATOR_EMAIL,
   });
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
-  const server = await startServer(settings, { storage, mailer, logger });
+  const sentPushes: Push[] = [];
+  const pushSender: PushSender = {
+    sendPush(push) {
+      sentPushes.push(push);
+      return Promise.resolve('accepted');
+    },
+  };
+  const pushSenders = { ios: pushSender, android: pushSender };
+  const server = await startServer(settings, { storage, mailer, pushSenders, logger });
   const anonymous = createTestClient(server.url);
 
   return {
@@ -64,6 +76,8 @@ export async function startTestServer(databaseUrl: string, sharedStorage?: FileS
     storage,
     smtpListener,
     logLines,
+    pushSender,
+    sentPushes,
 
     async registerSeafarer() {
       const session = sessionSchema.parse(

@@ -1,4 +1,4 @@
-import { ERROR_MESSAGES, type ErrorCode, type FieldErrors } from '@berthbook/domain/errors';
+import { ERROR_MESSAGES, type ErrorBody, type ErrorCode, type FieldErrors } from '@berthbook/domain/errors';
 import { toFieldErrors } from '@berthbook/domain/schemas/http';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { z } from 'zod';
@@ -19,11 +19,13 @@ const STATUS_BY_CODE = {
   job_closed: 409,
   last_admin: 409,
   status_changed: 409,
+  thread_read_only: 409,
   email_taken: 409,
   id_conflict: 409,
   open_assignment_exists: 409,
   stale_update: 409,
   assignment_limit: 409,
+  attachment_limit: 409,
   document_limit: 409,
   page_limit: 409,
   storage_limit: 409,
@@ -61,6 +63,10 @@ export class ApiError extends Error {
     this.code = code;
     this.fields = fields;
   }
+}
+
+export function toErrorBody({ code, message, fields }: ApiError): ErrorBody {
+  return { error: { code, message, fields } };
 }
 
 export function createFieldError(code: ApiErrorCode, fieldPath: string): ApiError {

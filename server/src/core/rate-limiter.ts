@@ -1,5 +1,5 @@
 import { getTableName } from 'drizzle-orm';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from '../db/database';
 import { rateLimits } from '../db/schema';
 import { ApiError } from './api-error';
@@ -12,6 +12,7 @@ export const RATE_LIMITS = {
   joinCodesPerAccount: { maxAttempts: 20, windowSeconds: 10 * 60 },
   joinCodesPerAddress: { maxAttempts: 2000, windowSeconds: 10 * 60 },
   staffInvitationsPerCompany: { maxAttempts: 20, windowSeconds: 10 * 60 },
+  messagesPerSender: { maxAttempts: 300, windowSeconds: 60 },
 } as const;
 
 export interface RateLimiter {
@@ -31,7 +32,16 @@ export function createRateLimiter(database: Database, name: keyof typeof RATE_LI
     points: RATE_LIMITS[name].maxAttempts,
     duration: RATE_LIMITS[name].windowSeconds,
   });
+  return adaptLimiter(limiter);
+}
 
+/** Each process counts for itself, which saves a hot path one database write per attempt. */
+export function createLocalRateLimiter(name: keyof typeof RATE_LIMITS): RateLimiter {
+  const { maxAttempts, windowSeconds } = RATE_LIMITS[name];
+  return adaptLimiter(new RateLimiterMemory({ points: maxAttempts, duration: windowSeconds }));
+}
+
+function adaptLimiter(limiter: RateLimiterPostgres | RateLimiterMemory): RateLimiter {
   return {
     async consumeAttempt(key) {
       try {

@@ -26,7 +26,6 @@ export interface SessionStore {
   findSession: (token: string, kind: UserKind) => Promise<ActiveSession | undefined>;
   /** The current role and company of a staff user. */
   findStaff: (userId: string) => Promise<StaffSession | undefined>;
-  deleteSession: (sessionId: string) => Promise<void>;
 }
 
 export function createSessionStore(database: Database): SessionStore {
@@ -78,10 +77,6 @@ export function createSessionStore(database: Database): SessionStore {
     async findStaff(userId) {
       const [staffSession] = await staffQuery.execute({ userId });
       return staffSession;
-    },
-
-    async deleteSession(sessionId) {
-      await database.delete(sessions).where(eq(sessions.id, sessionId));
     },
   };
 }

@@ -4,6 +4,7 @@ import { deleteCookie, setCookie } from 'hono/cookie';
 import type { CookieOptions } from 'hono/utils/cookie';
 import { ApiError } from '../api-error';
 import type { Services } from '../services';
+import { logOut } from './end-sessions';
 import { IDLE_TIMEOUT_DAYS } from './session-store';
 
 export const STAFF_COOKIE_NAME = 'berthbook_staff';
@@ -25,11 +26,7 @@ export async function startStaffSession(
   return staffSession;
 }
 
-export async function endStaffSession(
-  c: Context,
-  { sessionStore, publicUrl }: Services,
-  sessionId: string,
-): Promise<void> {
-  await sessionStore.deleteSession(sessionId);
-  deleteCookie(c, STAFF_COOKIE_NAME, buildCookieOptions(publicUrl));
+export async function endStaffSession(c: Context, services: Services, sessionId: string): Promise<void> {
+  await logOut(services, sessionId);
+  deleteCookie(c, STAFF_COOKIE_NAME, buildCookieOptions(services.publicUrl));
 }

@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@berthbook/domain/limits';
-import { and, eq, inArray, isNotNull, isNull, lte, sql, sum } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, sql, sum } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import type { FileStorage } from '../../adapters/storage/file-storage';
 import type { Database, Transaction } from '../../db/database';
-import { files } from '../../db/schema';
+import { files, type FileRow } from '../../db/schema';
 import { NOW } from '../../db/schema/columns';
 import { ApiError } from '../api-error';
 import { withUserLock } from '../records/user-lock';
+import { acceptAttachment, buildFileName } from './attachments';
 import { convertFile, type ConversionOptions } from './file-conversion';
 
 /** Bounds memory: a decoded image can take hundreds of megabytes. */
 const MAX_CONCURRENT_CONVERSIONS = 2;
-const ATTACH_DEADLINE = sql`now() + interval '1 hour'`;
+const ATTACH_DEADLINE = sql`${NOW} + interval '1 hour'`;
 const FILE_VARIANTS = ['content', 'thumbnail'] as const;
 export type FileVariant = (typeof FILE_VARIANTS)[number];
 
@@ -22,12 +23,20 @@ interface NewFile extends ConversionOptions {
   filePath: string;
 }
 
+interface NewAttachment extends ConversionOptions {
+  ownerAccountId: string;
+  filePath: string;
+  fileName?: string;
+}
+
 /** Makes a record refer to `fileId`, under the owner's lock. Returns false to discard the file instead. */
 type AttachFile = (transaction: Transaction, fileId: string) => Promise<boolean>;
 
 export interface FileStore {
   /** Resolves once the bytes and the rows are durable. On failure, no record changes. */
   storeFile: (file: NewFile, attachFile: AttachFile) => Promise<void>;
+  /** The file is purged unless a message is sent with it within a day. */
+  storeAttachment: (file: NewAttachment) => Promise<FileRow>;
   readFile: (fileId: string, variant: FileVariant) => Promise<ReadableStream<Uint8Array>>;
   /** Deletes released and abandoned files. A failure is logged, and the next call retries. */
   purgeFiles: () => Promise<void>;
@@ -54,14 +63,18 @@ async function retainFile(transaction: Transaction, fileId: string, ownerUserId:
 export function createFileStore(database: Database, storage: FileStorage, logger: Logger): FileStore {
   const limitConcurrency = pLimit(MAX_CONCURRENT_CONVERSIONS);
 
-  async function writeUnattachedFile(
-    id: string,
-    { ownerUserId, filePath, ...options }: NewFile,
-  ): Promise<void> {
-    const file = await convertFile(filePath, options);
+  async function writeUnattachedFile(id: string, source: NewFile | NewAttachment): Promise<void> {
+    const file = await convertFile(source.filePath, source);
+    const ownership =
+      'ownerUserId' in source
+        ? { ownerUserId: source.ownerUserId }
+        : {
+            ownerAccountId: source.ownerAccountId,
+            fileName: buildFileName(source.fileName, file.contentType),
+          };
     await database.insert(files).values({
       id,
-      ownerUserId,
+      ...ownership,
       contentType: file.contentType,
       byteSize: file.content.byteLength,
       purgeAt: ATTACH_DEADLINE,
@@ -74,7 +87,7 @@ export function createFileStore(database: Database, storage: FileStorage, logger
     await database
       .update(files)
       .set({ purgeAt: NOW })
-      .where(and(eq(files.id, fileId), isNotNull(files.purgeAt)));
+      .where(and(eq(files.id, fileId), lte(files.purgeAt, ATTACH_DEADLINE)));
   }
 
   async function purgeFiles(): Promise<void> {
@@ -89,19 +102,32 @@ export function createFileStore(database: Database, storage: FileStorage, logger
     }
   }
 
+  /** Purges the file afterwards if `claimFile` fails or leaves its deadline as it was. */
+  async function withUnattachedFile<Result>(
+    source: NewFile | NewAttachment,
+    claimFile: (fileId: string) => Promise<Result>,
+  ): Promise<Result> {
+    const fileId = randomUUID();
+    try {
+      await limitConcurrency(() => writeUnattachedFile(fileId, source));
+      return await claimFile(fileId);
+    } finally {
+      await releaseUnattachedFile(fileId);
+      await purgeFiles();
+    }
+  }
+
   return {
-    async storeFile(file, attachFile) {
-      const fileId = randomUUID();
-      try {
-        await limitConcurrency(() => writeUnattachedFile(fileId, file));
-        await withUserLock(database, file.ownerUserId, async (transaction) => {
+    storeFile: (file, attachFile) =>
+      withUnattachedFile(file, (fileId) =>
+        withUserLock(database, file.ownerUserId, async (transaction) => {
           if (await attachFile(transaction, fileId)) await retainFile(transaction, fileId, file.ownerUserId);
-        });
-      } finally {
-        await releaseUnattachedFile(fileId);
-        await purgeFiles();
-      }
-    },
+        }),
+      ),
+    storeAttachment: (file) =>
+      withUnattachedFile(file, (fileId) =>
+        database.transaction((transaction) => acceptAttachment(transaction, file.ownerAccountId, fileId)),
+      ),
     readFile: (fileId, variant) => storage.readFile(buildStorageKey(fileId, variant)),
     purgeFiles,
   };

@@ -1,3 +1,4 @@
+import type { Notice } from '@berthbook/domain/notices';
 import {
   getNextApplicationStatus,
   OPEN_APPLICATION_STATUSES,
@@ -15,11 +16,26 @@ import {
   type MembershipRow,
 } from '../../db/schema';
 import { NOW } from '../../db/schema/columns';
+import { announceThreadUpdate, openThread, postNotice } from '../messaging/notices';
+import type { Services } from '../services';
 
 type MembershipKey = Pick<MembershipRow, 'userId' | 'accountId'>;
 type MembershipChanges = Partial<Omit<MembershipRow, 'joinedAt'> & { joinedAt: SQL }>;
 type MembershipTransition =
   { step: 'request'; origin: MembershipRow['origin'] } | { step: Exclude<MembershipStep, 'request'> };
+
+// A step that the seafarer takes has no notice.
+const MEMBERSHIP_NOTICES: Partial<Record<MembershipStep, Notice['kind']>> = {
+  activate: 'membership_activated',
+  decline: 'membership_declined',
+  remove: 'membership_removed',
+  lapse: 'membership_lapsed',
+};
+const APPLICATION_NOTICES: Partial<Record<ApplicationStep, Notice['kind']>> = {
+  view: 'application_viewed',
+  shortlist: 'application_shortlisted',
+  reject: 'application_rejected',
+};
 
 export function findMembership(
   executor: QueryExecutor,
@@ -55,11 +71,28 @@ async function buildMembershipChanges(
   return { ...sender, origin: transition.origin, endedBy: null, joinedAt: NOW };
 }
 
+async function announceMembershipStep(
+  services: Services,
+  transaction: Transaction,
+  previous: MembershipRow,
+  step: MembershipStep,
+): Promise<void> {
+  const wasActive = previous.status === 'active';
+  // A request that lapses never gave the company access, so the seafarer has nothing to learn.
+  if (step === 'lapse' && !wasActive) return;
+
+  if (step === 'activate') await openThread(transaction, previous);
+  const kind = MEMBERSHIP_NOTICES[step];
+  if (kind) await postNotice(services, transaction, previous, { kind });
+  if (step === 'activate' || wasActive) await announceThreadUpdate(services, transaction, previous);
+}
+
 /**
  * The only writer of a company membership's status. Ending a membership ends its open applications.
  * Returns undefined when the step is not allowed. The caller holds the seafarer's user lock.
  */
 export async function transitionMembership(
+  services: Services,
   transaction: Transaction,
   { userId, accountId }: MembershipKey,
   transition: MembershipTransition,
@@ -74,11 +107,12 @@ export async function transitionMembership(
     .values({ ...changes, userId, accountId })
     .onConflictDoUpdate({ target: [memberships.userId, memberships.accountId], set: changes })
     .returning();
+  if (current) await announceMembershipStep(services, transaction, current, transition.step);
 
   if (membership?.status === 'left') {
     const applicationStep = transition.step === 'leave' ? 'withdraw' : 'reject';
     for (const application of await listOpenApplications(transaction, membership.id)) {
-      await transitionApplication(transaction, application, applicationStep);
+      await transitionApplication(services, transaction, application, applicationStep);
     }
   }
   return membership;
@@ -90,6 +124,7 @@ export async function transitionMembership(
  * The caller read `application` under the seafarer's user lock.
  */
 export async function transitionApplication(
+  services: Services,
   transaction: Transaction,
   application: ApplicationRow,
   step: ApplicationStep,
@@ -101,9 +136,13 @@ export async function transitionApplication(
   const membership = await transaction.query.memberships.findFirst({
     where: eq(memberships.id, application.membershipId),
   });
+  const kind = APPLICATION_NOTICES[step];
+  if (membership && kind)
+    await postNotice(services, transaction, membership, { kind, jobId: application.jobId });
   if (membership?.origin === 'application') {
     const openApplications = await listOpenApplications(transaction, membership.id);
-    if (openApplications.length === 0) await transitionMembership(transaction, membership, { step: 'lapse' });
+    if (openApplications.length === 0)
+      await transitionMembership(services, transaction, membership, { step: 'lapse' });
   }
   return true;
 }

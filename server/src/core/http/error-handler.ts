@@ -1,8 +1,7 @@
-import type { ErrorBody } from '@berthbook/domain/errors';
 import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { Logger } from 'pino';
-import { ApiError } from '../api-error';
+import { ApiError, toErrorBody } from '../api-error';
 
 function toApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
@@ -13,8 +12,9 @@ function toApiError(error: Error): ApiError {
 
 export function createErrorHandler(logger: Logger): ErrorHandler {
   return (error, c) => {
-    const { status, code, message, fields } = toApiError(error);
-    if (status >= 500) logger.error({ err: error, method: c.req.method, path: c.req.path }, 'Request failed');
-    return c.json({ error: { code, message, fields } } satisfies ErrorBody, status);
+    const apiError = toApiError(error);
+    if (apiError.status >= 500)
+      logger.error({ err: error, method: c.req.method, path: c.req.path }, 'Request failed');
+    return c.json(toErrorBody(apiError), apiError.status);
   };
 }

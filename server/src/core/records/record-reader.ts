@@ -43,7 +43,7 @@ export function buildFileUrl(fileId: string): string {
   return `/api/files/${fileId}`;
 }
 
-function toPage({ id, file }: PageRow): StoredFile {
+export function toStoredFile({ id, file }: PageRow): StoredFile {
   const url = buildFileUrl(file.id);
   return {
     id,
@@ -55,7 +55,7 @@ function toPage({ id, file }: PageRow): StoredFile {
 }
 
 function toDocument(row: DocumentRow): DocumentRecord {
-  const pages = row.pages.map(toPage);
+  const pages = row.pages.map(toStoredFile);
   return { ...row, pages, imageUrl: pages[0]?.url ?? null };
 }
 

@@ -1,6 +1,7 @@
 import type { StoredFile } from '@berthbook/domain/schemas/document';
-import { isNotNull } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull, sql } from 'drizzle-orm';
+import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { accounts } from './accounts';
 import { isoTimestamp } from './columns';
 import { users } from './users';
 
@@ -9,13 +10,20 @@ export const files = pgTable(
   'files',
   {
     id: uuid().primaryKey(),
-    ownerUserId: uuid()
-      .notNull()
-      .references(() => users.id),
+    ownerUserId: uuid().references(() => users.id),
+    /** Set for a message's attachment, as is `fileName`. */
+    ownerAccountId: uuid().references(() => accounts.id),
+    fileName: text(),
     contentType: text().$type<StoredFile['contentType']>().notNull(),
     byteSize: integer().notNull(),
     /** Null while a record refers to the file. Otherwise the file is not served, and is purged at this time. */
     purgeAt: isoTimestamp(),
   },
-  (table) => [index().on(table.ownerUserId), index().on(table.purgeAt).where(isNotNull(table.purgeAt))],
+  (table) => [
+    check('files_one_owner', sql`num_nonnulls(${table.ownerUserId}, ${table.ownerAccountId}) = 1`),
+    index().on(table.ownerUserId),
+    index().on(table.ownerAccountId).where(isNotNull(table.ownerAccountId)),
+    index().on(table.purgeAt).where(isNotNull(table.purgeAt)),
+  ],
 );
+export type FileRow = typeof files.$inferSelect;

@@ -52,7 +52,9 @@ function isVisibleMembership(company: Company): SQL | undefined {
   return and(eq(memberships.id, applications.membershipId), canSeeMembership(company.id));
 }
 
-export function createCompanyApplicationOperations({ database }: Services): CompanyApplicationOperations {
+export function createCompanyApplicationOperations(services: Services): CompanyApplicationOperations {
+  const { database } = services;
+
   async function selectApplications(
     company: Company,
     condition: SQL | undefined,
@@ -107,7 +109,8 @@ export function createCompanyApplicationOperations({ database }: Services): Comp
 
         const updatedIds = new Set<string>();
         for (const { application } of rows.filter(({ isAdmitted }) => isAdmitted || step === 'reject')) {
-          if (await transitionApplication(transaction, application, step)) updatedIds.add(application.id);
+          if (await transitionApplication(services, transaction, application, step))
+            updatedIds.add(application.id);
         }
         return buildBulkResult(ids, updatedIds);
       });

@@ -22,7 +22,12 @@ interface ApplicationOperations {
 }
 
 /** Returns the application's id. An error rolls back the join request too. */
-async function insertApplication(transaction: Transaction, userId: string, jobId: string): Promise<string> {
+async function insertApplication(
+  services: Services,
+  transaction: Transaction,
+  userId: string,
+  jobId: string,
+): Promise<string> {
   // The share lock orders this transaction with one that closes the job.
   const [job] = await transaction
     .select()
@@ -32,7 +37,7 @@ async function insertApplication(transaction: Transaction, userId: string, jobId
   if (!job) throw new ApiError('not_found');
 
   const membershipKey = { userId, accountId: job.accountId };
-  const joinRequest = await transitionMembership(transaction, membershipKey, {
+  const joinRequest = await transitionMembership(services, transaction, membershipKey, {
     step: 'request',
     origin: 'application',
   });
@@ -50,7 +55,8 @@ async function insertApplication(transaction: Transaction, userId: string, jobId
   return application.id;
 }
 
-export function createApplicationOperations({ database }: Services): ApplicationOperations {
+export function createApplicationOperations(services: Services): ApplicationOperations {
+  const { database } = services;
   const listQuery = database
     .select({
       id: applications.id,
@@ -80,7 +86,7 @@ export function createApplicationOperations({ database }: Services): Application
 
     async applyToJob(userId, jobId) {
       const id = await withUserLock(database, userId, (transaction) =>
-        insertApplication(transaction, userId, jobId),
+        insertApplication(services, transaction, userId, jobId),
       );
       return getApplication(userId, id);
     },
@@ -90,7 +96,7 @@ export function createApplicationOperations({ database }: Services): Application
         const application = await transaction.query.applications.findFirst({
           where: and(eq(applications.id, id), eq(applications.userId, userId)),
         });
-        if (application) await transitionApplication(transaction, application, 'withdraw');
+        if (application) await transitionApplication(services, transaction, application, 'withdraw');
       });
       const application = await getApplication(userId, id);
       if (application.status !== 'withdrawn') throw new ApiError('status_changed');

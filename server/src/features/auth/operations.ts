@@ -1,6 +1,7 @@
 import type { LoginRequest, RegistrationRequest, Session, User } from '@berthbook/domain/schemas/auth';
 import { hashNewPassword } from '../../core/auth/passwords';
 import { createCredentialsVerifier, insertUser } from '../../core/auth/users';
+import { openThread, postNotice } from '../../core/messaging/notices';
 import { createRateLimiter } from '../../core/rate-limiter';
 import { buildProfileKeys } from '../../core/records/profile-keys';
 import type { Services } from '../../core/services';
@@ -11,7 +12,8 @@ interface AuthOperations {
   logIn: (request: LoginRequest, clientAddress: string) => Promise<Session>;
 }
 
-export function createAuthOperations({ database, sessionStore }: Services): AuthOperations {
+export function createAuthOperations(services: Services): AuthOperations {
+  const { database, sessionStore } = services;
   const addressLimiter = createRateLimiter(database, 'authRequestsPerAddress');
   const verifyCredentials = createCredentialsVerifier(database, 'seafarer');
 
@@ -28,9 +30,10 @@ export function createAuthOperations({ database, sessionStore }: Services): Auth
         await transaction
           .insert(profiles)
           .values({ userId: user.id, fullName, ...buildProfileKeys({ fullName }) });
-        await transaction
-          .insert(memberships)
-          .values({ userId: user.id, accountId: DEFAULT_ACCOUNT_ID, status: 'active' });
+        const membershipKey = { userId: user.id, accountId: DEFAULT_ACCOUNT_ID };
+        await transaction.insert(memberships).values({ ...membershipKey, status: 'active' });
+        await openThread(transaction, membershipKey);
+        await postNotice(services, transaction, membershipKey, { kind: 'welcome' });
         return user;
       });
       return startSession(seafarer);

@@ -1,6 +1,7 @@
 import { loginSchema, registrationSchema, sessionSchema, userSchema } from '@berthbook/domain/schemas/auth';
 import { createRoute } from '@hono/zod-openapi';
 import { SEAFARER_ONLY } from '../../core/access';
+import { logOut } from '../../core/auth/end-sessions';
 import { getClientAddress } from '../../core/http/client-address';
 import { describeBody, describeResponses, NO_CONTENT_RESPONSES } from '../../core/http/openapi';
 import { createRouter, type Router } from '../../core/http/router';
@@ -48,7 +49,7 @@ export function createAuthRoutes(services: Services): Router {
   });
 
   routes.openapi(logOutRoute, async (c) => {
-    await services.sessionStore.deleteSession(c.var.sessionId);
+    await logOut(services, c.var.sessionId);
     return c.body(null, 204);
   });
 

@@ -3,13 +3,21 @@ import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '@berthbook/domain/rules/jo
 import type { User } from '@berthbook/domain/schemas/auth';
 import type { Company, CompanyOverview, CompanyRegistration } from '@berthbook/domain/schemas/company';
 import { and, eq, inArray } from 'drizzle-orm';
-import { canReadRecord, canSeeMembership } from '../../core/access';
+import { canReadRecord, canSeeMembership, canSeeThread } from '../../core/access';
 import { hashNewPassword } from '../../core/auth/passwords';
 import { insertUser } from '../../core/auth/users';
 import { enqueueMail } from '../../core/mail-queue';
 import { createRateLimiter } from '../../core/rate-limiter';
 import type { Services } from '../../core/services';
-import { accounts, applications, jobs, memberships, staff } from '../../db/schema';
+import {
+  accounts,
+  applications,
+  IS_UNREAD_BY_COMPANY,
+  jobs,
+  memberships,
+  staff,
+  threads,
+} from '../../db/schema';
 import { buildRegistrationMail } from './mails';
 
 interface CompanyOperations {
@@ -50,16 +58,21 @@ export function createCompanyOperations({ database, taskQueue, operatorEmail }: 
         .select({ id: memberships.id })
         .from(memberships)
         .where(canSeeMembership(id));
-      const [joinRequestCount, newApplicationCount, openJobCount, memberCount] = await Promise.all([
-        database.$count(memberships, and(canSeeMembership(id), eq(memberships.status, 'pending'))),
-        database.$count(
-          applications,
-          and(inArray(applications.membershipId, visibleMembershipIds), eq(applications.status, 'submitted')),
-        ),
-        database.$count(jobs, and(eq(jobs.accountId, id), eq(jobs.status, 'open'))),
-        database.$count(memberships, canReadRecord(id)),
-      ]);
-      return { joinRequestCount, newApplicationCount, openJobCount, memberCount };
+      const [joinRequestCount, newApplicationCount, openJobCount, memberCount, unreadThreadCount] =
+        await Promise.all([
+          database.$count(memberships, and(canSeeMembership(id), eq(memberships.status, 'pending'))),
+          database.$count(
+            applications,
+            and(
+              inArray(applications.membershipId, visibleMembershipIds),
+              eq(applications.status, 'submitted'),
+            ),
+          ),
+          database.$count(jobs, and(eq(jobs.accountId, id), eq(jobs.status, 'open'))),
+          database.$count(memberships, canReadRecord(id)),
+          database.$count(threads, and(canSeeThread(id), IS_UNREAD_BY_COMPANY)),
+        ]);
+      return { joinRequestCount, newApplicationCount, openJobCount, memberCount, unreadThreadCount };
     },
 
     async replaceJoinCode(company) {

@@ -1,6 +1,7 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import { canReadFile, type Viewer } from '../../core/access';
 import { ApiError } from '../../core/api-error';
+import { IS_AVAILABLE_ATTACHMENT } from '../../core/files/attachments';
 import type { FileVariant } from '../../core/files/file-store';
 import type { Services } from '../../core/services';
 import { files } from '../../db/schema';
@@ -16,7 +17,9 @@ interface FileOperations {
 
 export function createFileOperations({ database, fileStore }: Services): FileOperations {
   const fileQuery = database.query.files
-    .findFirst({ where: and(eq(files.id, sql.placeholder('fileId')), isNull(files.purgeAt)) })
+    .findFirst({
+      where: and(eq(files.id, sql.placeholder('fileId')), or(isNull(files.purgeAt), IS_AVAILABLE_ATTACHMENT)),
+    })
     .prepare('get_file');
 
   return {

@@ -34,7 +34,9 @@ interface CompanyMembershipOperations {
   ) => Promise<CompanyMembership>;
 }
 
-export function createCompanyMembershipOperations({ database }: Services): CompanyMembershipOperations {
+export function createCompanyMembershipOperations(services: Services): CompanyMembershipOperations {
+  const { database } = services;
+
   async function decideMemberships(company: Company, { ids, step }: MembershipDecision): Promise<BulkResult> {
     assertApproved(company);
     return database.transaction(async (transaction) => {
@@ -47,7 +49,8 @@ export function createCompanyMembershipOperations({ database }: Services): Compa
 
       const updatedIds = new Set<string>();
       for (const membership of rows) {
-        if (await transitionMembership(transaction, membership, { step })) updatedIds.add(membership.id);
+        if (await transitionMembership(services, transaction, membership, { step }))
+          updatedIds.add(membership.id);
       }
       return buildBulkResult(ids, updatedIds);
     });

@@ -35,7 +35,8 @@ async function requireJoinableAccount(
   return account;
 }
 
-export function createMembershipOperations({ database }: Services): MembershipOperations {
+export function createMembershipOperations(services: Services): MembershipOperations {
+  const { database } = services;
   const accountLimiter = createRateLimiter(database, 'joinCodesPerAccount');
   const addressLimiter = createRateLimiter(database, 'joinCodesPerAddress');
   const listQuery = database
@@ -78,7 +79,12 @@ export function createMembershipOperations({ database }: Services): MembershipOp
       await consumeJoinCodeAttempt(userId, clientAddress);
       const membership = await withUserLock(database, userId, async (transaction) => {
         const { id: accountId } = await requireJoinableAccount(transaction, userId, joinCode);
-        return transitionMembership(transaction, { userId, accountId }, { step: 'request', origin: 'code' });
+        return transitionMembership(
+          services,
+          transaction,
+          { userId, accountId },
+          { step: 'request', origin: 'code' },
+        );
       });
       if (!membership) throw new ApiError('status_changed');
       return getMembership(userId, membership.id);
@@ -88,7 +94,7 @@ export function createMembershipOperations({ database }: Services): MembershipOp
       const membership = await getMembership(userId, id);
       if (membership.isDefault) throw new ApiError('default_account_required');
       await withUserLock(database, userId, (transaction) =>
-        transitionMembership(transaction, membership, { step: 'leave' }),
+        transitionMembership(services, transaction, membership, { step: 'leave' }),
       );
       return getMembership(userId, id);
     },

@@ -3,6 +3,7 @@ import type { Company, StaffMember, StaffRole, StaffSession } from '@berthbook/d
 import { and, eq } from 'drizzle-orm';
 import { assertAdmin } from '../../core/access';
 import { ApiError } from '../../core/api-error';
+import { endSessions } from '../../core/auth/end-sessions';
 import { STAFF_MEMBER_COLUMNS } from '../../core/auth/staff-columns';
 import { createCredentialsVerifier } from '../../core/auth/users';
 import { createRateLimiter } from '../../core/rate-limiter';
@@ -27,7 +28,8 @@ export function listStaff(executor: QueryExecutor, accountId: string): Promise<S
     .orderBy(users.createdAt, users.id);
 }
 
-export function createStaffOperations({ database }: Services): StaffOperations {
+export function createStaffOperations(services: Services): StaffOperations {
+  const { database } = services;
   const addressLimiter = createRateLimiter(database, 'authRequestsPerAddress');
   const verifyCredentials = createCredentialsVerifier(database, 'staff');
 
@@ -72,9 +74,10 @@ export function createStaffOperations({ database }: Services): StaffOperations {
 
     async removeStaff(actor, id) {
       if (id !== actor.user.id) assertAdmin(actor);
-      await changeStaffMember(actor.account.id, id, (transaction) =>
-        transaction.delete(users).where(eq(users.id, id)),
-      );
+      await changeStaffMember(actor.account.id, id, async (transaction) => {
+        await endSessions(services, transaction, { userId: id });
+        await transaction.delete(users).where(eq(users.id, id));
+      });
     },
   };
 }
