@@ -19,6 +19,7 @@ test('gives the main company members, requests, jobs and new applications', asyn
     joinRequestCount: 4,
     openJobCount: 5,
     newApplicationCount: 5,
+    unreadThreadCount: 2,
   });
 });
 
@@ -31,6 +32,14 @@ test('makes the test seafarer an active member of the main company', async () =>
   expect((await getAsAdmin('/seafarers?search=marina')).items).toMatchObject([
     { email: SEAFARER_LOGIN.email },
   ]);
+});
+
+test('gives the test seafarer an unacknowledged travel notice with a ticket', async () => {
+  expect((await getAsAdmin('/messages/unacknowledged')).items[0]).toMatchObject({
+    fullName: 'Marina Specimen',
+    category: 'travel',
+    attachment: { fileName: 'E-ticket MNL-SIN.jpg' },
+  });
 });
 
 test('returns the same companies on a second run', async () => {

@@ -9,6 +9,7 @@ import { createCompanyOperations } from '@berthbook/server/features/companies/op
 import { createCompanyJobOperations } from '@berthbook/server/features/jobs/company-operations';
 import { buildJobs, MAIN_COMPANY, OTHER_COMPANIES, type SeedCompany } from './companies';
 import { SEED_CLIENT_ADDRESS, seedCrew } from './seed-crew';
+import { seedMessages } from './seed-messages';
 import { RECRUITER_LOGIN, TEST_PASSWORD } from './test-logins';
 
 function listSeededCompanies({ database }: Services): Promise<Company[]> {
@@ -56,5 +57,6 @@ export async function seedHiring(services: Services, today: IsoDate): Promise<Co
   const mainCompany = await seedCompany(services, MAIN_COMPANY, today);
   await seedRecruiter(services, mainCompany.id);
   await seedCrew(services, mainCompany, today);
+  await seedMessages(services, today);
   return listSeededCompanies(services);
 }

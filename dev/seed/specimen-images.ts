@@ -1,3 +1,4 @@
+import type { IsoDate } from '@berthbook/domain/dates/iso-date';
 import type { DocumentFields } from '@berthbook/domain/schemas/document';
 import sharp from 'sharp';
 
@@ -38,6 +39,32 @@ export function renderSpecimenScan(document: DocumentFields, holderName: string)
     ${detailRows.join('')}
     <circle cx="980" cy="440" r="100" fill="none" stroke="#C9A227" stroke-width="16" stroke-dasharray="6 4"/>
     <text x="600" y="760" font-size="130" font-weight="bold" text-anchor="middle" fill="#B3261E" opacity="0.35">SPECIMEN</text>`,
+  );
+}
+
+export function renderTicket(passengerName: string, flightDate: IsoDate): Promise<Blob> {
+  const details = { DATE: flightDate, FLIGHT: 'XX 917', BAGGAGE: '40 kg', BOOKING: 'SAMPLE' };
+  const detailColumns = Object.entries(details).map(
+    ([label, value], index) => `
+      <text x="${70 + index * 290}" y="510" font-size="22" fill="#555">${label}</text>
+      <text x="${70 + index * 290}" y="560" font-size="36">${value}</text>`,
+  );
+
+  return renderJpeg(
+    1200,
+    620,
+    `<rect width="1200" height="620" fill="white"/>
+    <rect width="1200" height="130" fill="#0A1B3D"/>
+    <text x="70" y="82" font-size="44" font-weight="bold" fill="white">Example Airways</text>
+    <text x="1130" y="80" font-size="26" text-anchor="end" fill="#E6C66B">SPECIMEN · NOT VALID FOR TRAVEL</text>
+    <text x="70" y="210" font-size="38">${escapeXml(passengerName)}</text>
+    <text x="70" y="340" font-size="110" font-weight="bold">MNL</text>
+    <text x="70" y="395" font-size="30" fill="#555">Manila 09:40</text>
+    <path d="M420 300h400l-30-22m30 22l-30 22" fill="none" stroke="#C9A227" stroke-width="8"/>
+    <text x="1130" y="340" font-size="110" font-weight="bold" text-anchor="end">SIN</text>
+    <text x="1130" y="395" font-size="30" text-anchor="end" fill="#555">Singapore 13:25</text>
+    <path d="M0 445h1200" stroke="#999" stroke-width="3" stroke-dasharray="14 10"/>
+    ${detailColumns.join('')}`,
   );
 }
 

@@ -41,6 +41,22 @@ export function buildRegistration(overrides: object = {}): RegistrationRequest {
   };
 }
 
+export function buildEnvironment(
+  databaseUrl: string,
+  storageDirectory: string,
+  smtpUrl: string,
+): Record<string, string> {
+  return {
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: 'http://127.0.0.1',
+    PORT: '0',
+    STORAGE_DIR: storageDirectory,
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: 'Berthbook <no-reply@example.com>',
+    OPERATOR_EMAIL,
+  };
+}
+
 /** With `sharedStorage`, the server acts as another process of the deployment that owns that storage. */
 export async function startTestServer(databaseUrl: string, sharedStorage?: FileStorage): Promise<TestServer> {
   const storageDirectory = await mkdtemp(join(tmpdir(), 'berthbook-test-'));
@@ -48,15 +64,7 @@ export async function startTestServer(databaseUrl: string, sharedStorage?: FileS
   const logLines: string[] = [];
   const logger = pino({}, { write: (line) => logLines.push(line) });
   const smtpListener = await startSmtpListener();
-  const settings = parseSettings({
-    DATABASE_URL: databaseUrl,
-    PUBLIC_URL: 'http://127.0.0.1',
-    PORT: '0',
-    STORAGE_DIR: storageDirectory,
-    SMTP_URL: smtpListener.url,
-    MAIL_FROM: 'Berthbook <no-reply@example.com>',
-    OPERATOR_EMAIL,
-  });
+  const settings = parseSettings(buildEnvironment(databaseUrl, storageDirectory, smtpListener.url));
   const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
   const sentPushes: Push[] = [];
   const pushSender: PushSender = {

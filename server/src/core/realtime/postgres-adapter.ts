@@ -13,6 +13,8 @@ export function createPostgresAdapter(
   logger: Logger,
   onListening: () => void,
 ): ReturnType<typeof createAdapter> {
+  let listenConnection: PoolClient | undefined;
+
   function isListenConnection(client: PoolClient): boolean {
     return !pool.ending && client.listenerCount('notification') > 0;
   }
@@ -20,11 +22,16 @@ export function createPostgresAdapter(
   pool.on('connect', (client) => {
     // The adapter replaces a lost LISTEN connection, but never returns its slot to the pool.
     client.once('error', (error: Error) => {
+      if (listenConnection === client) listenConnection = undefined;
       if (isListenConnection(client)) client.release(error);
     });
     // LISTEN is the only query on that connection, so `drain` marks its completion.
     client.on('drain', () => {
-      if (isListenConnection(client)) onListening();
+      if (!isListenConnection(client) || listenConnection === client) return;
+      // A loss during LISTEN makes the adapter reconnect twice, which would leave no connection for publishing.
+      listenConnection?.removeAllListeners('end').removeAllListeners('notification').release(true);
+      listenConnection = client;
+      onListening();
     });
   });
 
