@@ -5,6 +5,7 @@ import { UnacknowledgedList } from '@/components/inbox/UnacknowledgedList';
 import { Page } from '@/components/navigation/Page';
 import { ButtonLink } from '@/components/ui/Button';
 import { FilterButtons } from '@/components/ui/FilterButtons';
+import { useSession } from '@/hooks/auth/useSession';
 import { useNavigate, useSearch } from '@tanstack/react-router';
 import { SquarePen } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -18,11 +19,12 @@ const FILTER_OPTIONS = [
 export default function InboxRoute(): ReactElement {
   const { filter, threadId } = useSearch({ from: '/signed-in/inbox' });
   const navigate = useNavigate({ from: '/inbox' });
+  const isApproved = useSession().account.status === 'approved';
   return (
     <Page
       title="Inbox"
       action={<ButtonLink to="/members" variant="secondary" icon={SquarePen} label="Write to members" />}
-      panel={threadId && <ThreadPanel key={threadId} threadId={threadId} />}
+      panel={isApproved && threadId && <ThreadPanel key={threadId} threadId={threadId} />}
     >
       <ApprovalGate>
         <FilterButtons

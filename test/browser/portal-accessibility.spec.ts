@@ -1,6 +1,8 @@
 import { expectNoAxeViolations } from '../support/accessibility';
 import { expect } from '../support/fixtures';
+import { createImageFile } from '../support/image-files';
 import { activateRequest, postJob, registerCompany, test } from '../support/portal';
+import { openThread, sendMessageToMember } from '../support/portal-messages';
 import { addCareer, createSeafarer } from '../support/portal-seafarers';
 import { getControl } from '../support/seafarer-app';
 
@@ -46,6 +48,24 @@ for (const colorScheme of ['light', 'dark'] as const) {
       }
       await getControl(portalPage, 'View scan of Passport').click();
       await expectNoAxeViolations(portalPage);
+    });
+
+    test('messaging screens pass axe', async ({ portalPage, server }) => {
+      const { joinCode } = await registerCompany(portalPage, server);
+      await createSeafarer(server, 'Member Sample', joinCode);
+      await activateRequest(portalPage, 'Member Sample');
+      const attachment = await createImageFile('certificate');
+      await sendMessageToMember(portalPage, 'Member Sample', {
+        body: 'Your ticket',
+        category: 'travel',
+        attachment,
+      });
+
+      await getControl(portalPage, 'Write message').click();
+      await expectNoAxeViolations(portalPage);
+      await openThread(portalPage, 'Member Sample');
+      await expectNoAxeViolations(portalPage);
+      await expectAccessiblePaths(portalPage, ['/inbox?filter=unacknowledged']);
     });
   });
 }

@@ -6,7 +6,7 @@ import { SidePanel } from '@/components/ui/SidePanel';
 import { useThreads } from '@/hooks/inbox/useThreads';
 import { useRemoveMember, useSeafarerRecord } from '@/hooks/members/useMembers';
 import { useNavigate } from '@tanstack/react-router';
-import { SquarePen } from 'lucide-react';
+import { SquarePen, UserMinus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 
 export function MemberPanel({ userId }: { userId: string }): ReactElement {
@@ -40,12 +40,22 @@ export function MemberPanel({ userId }: { userId: string }): ReactElement {
                 label="Messages"
               />
             )}
-            <ActionButton action={removeMember} input={record} variant="secondary" label="Remove member" />
           </>
         )
       }
     >
       <SeafarerRecordView userId={userId} />
+      {record && (
+        <div className="border-t pt-5">
+          <ActionButton
+            action={removeMember}
+            input={record}
+            variant="danger"
+            icon={UserMinus}
+            label="Remove member"
+          />
+        </div>
+      )}
       {messageRequest && <MessageDialog {...messageRequest} onClose={() => setMessageRequest(null)} />}
     </SidePanel>
   );

@@ -23,7 +23,7 @@ function CountAnchor({
     <a
       {...anchorProps}
       className={twJoin(
-        'border p-5 hover:border-link',
+        'flex flex-col justify-between border p-5 hover:border-link',
         isFeatured ? 'navy-block border-navy max-lg:col-span-2' : 'bg-card',
       )}
     >

@@ -47,7 +47,7 @@ export function SidePanel({
       className="flex min-w-0 flex-1 flex-col overflow-y-auto bg-card focus-visible:outline-none lg:max-w-3xl lg:border-l"
     >
       <div className="sticky top-0 z-10 flex min-h-18 shrink-0 flex-wrap items-center gap-2 border-b bg-card py-2 pl-6 pr-3">
-        <div className="min-w-0 flex-1 basis-32">{heading ?? <Text variant="label">{label}</Text>}</div>
+        <div className="min-w-0 flex-1 basis-16">{heading ?? <Text variant="label">{label}</Text>}</div>
         {actions}
         <IconButton icon={X} label="Close panel" onClick={onClose} />
       </div>
