@@ -83,6 +83,6 @@ test('an attachment that was never opened is viewable offline', async ({ page, c
   await context.setOffline(true);
   await page.reload();
   await openCompanyThread(page);
-  await getControl(page, attachment.name).click();
+  await getControl(page, 'certificate.jpg').click();
   await expect(page.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 1600);
 });
