@@ -11,7 +11,11 @@ test('keeps a connection for publishing after a loss during LISTEN', async () =>
   onTestFinished(testDatabase.drop);
   const logger = pino({ enabled: false });
   const pool = createPool(testDatabase.url, logger, 2);
-  pool.once('acquire', (client) => client.connection.stream.destroy());
+  const cutFirstConnection = vi.fn().mockImplementationOnce((client) => client.connection.stream.destroy());
+  // The adapter subscribes to notifications just before it sends LISTEN.
+  pool.on('connect', (client) =>
+    client.on('newListener', (event) => event === 'notification' && cutFirstConnection(client)),
+  );
   const onListening = vi.fn();
   const io = new Server(createServer(), { adapter: createPostgresAdapter(pool, logger, onListening) });
   onTestFinished(() => io.close().then(() => pool.end()));
