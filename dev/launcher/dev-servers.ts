@@ -7,6 +7,7 @@ import { pino } from 'pino';
 import { seedDatabase } from '../seed/seed-database';
 import { createAutomaticOperator } from '../stand-ins/automatic-operator';
 import { consoleMailer } from '../stand-ins/console-mailer';
+import { createPushRelay, type PushRelay } from '../stand-ins/push-relay';
 import { createDatabaseIfMissing } from './dev-database';
 import { readDevSettings } from './dev-settings';
 import { spawnExpo, stopExpo, waitUntilExpoResponds } from './expo-server';
@@ -15,12 +16,17 @@ import { LaunchError } from './launch-error';
 import { startPortalServer } from './portal-server';
 import { formatStartupMessage } from './startup-message';
 
-async function startApiServer(settings: Settings): Promise<RunningServer> {
+async function startApiServer(settings: Settings, pushRelay: PushRelay): Promise<RunningServer> {
   await createDatabaseIfMissing(settings.DATABASE_URL);
   const mailer = createAutomaticOperator(consoleMailer, async () => (await apiServer).services);
   const apiServer: Promise<RunningServer> = startServer(
     { ...settings, HOST: '127.0.0.1', PORT: 0 },
-    { storage: createDiskStorage(settings.STORAGE_DIR), mailer, logger: pino({ level: 'warn' }) },
+    {
+      storage: createDiskStorage(settings.STORAGE_DIR),
+      mailer,
+      pushSenders: pushRelay.senders,
+      logger: pino({ level: 'warn' }),
+    },
   );
   return apiServer;
 }
@@ -35,7 +41,8 @@ export async function runDevServers(): Promise<void> {
   const settings = readDevSettings(process.env);
   const cleanupStack: (() => unknown)[] = [];
   try {
-    const apiServer = await startApiServer(settings);
+    const pushRelay = createPushRelay();
+    const apiServer = await startApiServer(settings, pushRelay);
     cleanupStack.push(apiServer.close);
     const shutdownSignal = waitForShutdownSignal();
     const companies = await seedDatabase(apiServer);
@@ -51,6 +58,7 @@ export async function runDevServers(): Promise<void> {
       apiUrl: apiServer.url,
       portalUrl: portalServer.url,
       expoUrl,
+      takePush: pushRelay.takePush,
     });
     cleanupStack.push(() => gateway.close().closeAllConnections());
 

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, get } from 'node:http';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { createPushRelay } from '../stand-ins/push-relay';
 import { startGateway } from './gateway';
 
 const HOST = '127.0.0.1';
@@ -26,15 +27,17 @@ async function startUpstream(name) {
 async function startTestGateway(port = 0) {
   const apiServer = await startUpstream('api');
   const expoServer = await startUpstream('expo');
+  const pushRelay = createPushRelay();
   const gateway = await startGateway({
     host: HOST,
     port,
     apiUrl: getUrl(apiServer),
     expoUrl: getUrl(expoServer),
     portalUrl: getUrl(await startUpstream('portal')),
+    takePush: pushRelay.takePush,
   });
   onTestFinished(() => gateway.close().closeAllConnections());
-  return { gateway, expoServer };
+  return { gateway, expoServer, pushRelay };
 }
 
 describe.each([
@@ -75,4 +78,15 @@ it('responds with 502 when the upstream server is down', async () => {
 it('names a port that is in use', async () => {
   const { port } = (await startUpstream('other')).address();
   await expect(startTestGateway(port)).rejects.toThrow(`Port ${port} is in use`);
+});
+
+it('delivers a push once, and only to its own token', async () => {
+  const { gateway, pushRelay } = await startTestGateway();
+  const push = { pushToken: 'token-1', threadId: 'thread-1', title: 'Example Lines', body: 'New message' };
+  const fetchPush = async (token) =>
+    (await fetch(`${getUrl(gateway)}/dev/pushes/${token}`, { method: 'POST' })).json();
+  await pushRelay.senders.web.sendPush(push);
+  expect(await fetchPush('token-2')).toBeNull();
+  expect(await fetchPush('token-1')).toEqual(push);
+  expect(await fetchPush('token-1')).toBeNull();
 });

@@ -2,10 +2,12 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server } from 'node:http';
 import type { Socket } from 'node:net';
 import { createProxyServer } from 'httpxy';
+import type { PushRelay } from '../stand-ins/push-relay';
 import { LaunchError } from './launch-error';
 
 const API_PATH_PATTERN = /^\/api([/?]|$)/;
 const PORTAL_PATH_PATTERN = /^\/company([/?]|$)/;
+const PUSH_PATH_PATTERN = /^\/dev\/pushes\/([\w-]+)$/;
 
 interface GatewayOptions {
   host: string;
@@ -13,11 +15,12 @@ interface GatewayOptions {
   apiUrl: string;
   expoUrl: string;
   portalUrl: string;
+  takePush: PushRelay['takePush'];
 }
 
 /** Serves `apiUrl`, `portalUrl` and `expoUrl` from one origin, as the production server does. */
 export async function startGateway(options: GatewayOptions): Promise<Server> {
-  const { host, port, apiUrl, expoUrl, portalUrl } = options;
+  const { host, port, apiUrl, expoUrl, portalUrl, takePush } = options;
   const proxy = createProxyServer();
 
   function selectTarget({ url = '/' }: IncomingMessage): string {
@@ -26,6 +29,11 @@ export async function startGateway(options: GatewayOptions): Promise<Server> {
   }
 
   const gateway = createServer((request, response) => {
+    const pushToken = request.url?.match(PUSH_PATH_PATTERN)?.[1];
+    if (pushToken) {
+      response.setHeader('Content-Type', 'application/json').end(JSON.stringify(takePush(pushToken)));
+      return;
+    }
     const target = selectTarget(request);
     proxy.web(request, response, { target }).catch((error: unknown) => {
       if (response.headersSent) response.destroy();

@@ -11,7 +11,7 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     infoPlist: { ...releaseConfig.ios.infoPlist, NSAppTransportSecurity: { NSAllowsArbitraryLoads: true } },
   },
-  android: { ...releaseConfig.android, package: APPLICATION_ID },
+  android: { ...releaseConfig.android, package: APPLICATION_ID, googleServicesFile: undefined },
   plugins: [
     ...releaseConfig.plugins.filter(([name]) => name !== 'expo-build-properties' && name !== 'expo-router'),
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],

@@ -5,7 +5,13 @@ import { TEST_LOGINS } from '@berthbook/dev/seed/test-logins';
 import { expect, test } from '@playwright/test';
 
 const BUNDLE_DIRECTORIES = ['mobile/dist', 'mobile/dist-native', 'portal/dist'];
-const STAND_IN_MARKERS = ['createMemoryBackend', 'needs the real server', 'getDevServerUrl'];
+const STAND_IN_MARKERS = [
+  'createMemoryBackend',
+  'needs the real server',
+  'getDevServerUrl',
+  '/dev/pushes/',
+  'simulated push',
+];
 
 async function readBundleText(directory) {
   const entries = await readdir(fileURLToPath(new URL(`../../${directory}`, import.meta.url)), {
