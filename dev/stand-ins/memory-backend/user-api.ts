@@ -9,6 +9,8 @@ import type { BackendPlatform } from './backend-platform';
 import { createDocumentsApi } from './documents-api';
 import { applyUpdate, createRecordTable } from './record-table';
 
+const profileUpdateSchema = createProfileUpdateSchema(() => toIsoDate(new Date()));
+
 /** Holds one user's records and serves the calls that need a session. */
 export function createUserApi(userId: string, fullName: string, platform: BackendPlatform): RecordsApi {
   const { generateId } = platform;
