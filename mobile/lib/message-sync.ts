@@ -5,7 +5,7 @@ import type { Message } from '@berthbook/domain/schemas/message';
 import type { MessageSend } from '@berthbook/domain/schemas/realtime';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { refreshHiringQueries, updateCachedItems } from './cache-updates';
-import { createRecentMessagesQuery, getCachedItems } from './queries';
+import { createRecentMessagesQuery, getCachedItems, RECENT_MESSAGES_KEY } from './queries';
 import { isPersistedDataEvent } from './query-persistence';
 import type { ScopeDependencies, SessionCore } from './session-core';
 
@@ -19,13 +19,28 @@ export function startMessageSync(
   { api, connection, queries, queryClient, signal }: SessionCore,
 ): MessageSync {
   let realtimePromise: Promise<RealtimeClient> | null = null;
+  let isThreadsRefetchQueued = false;
 
-  function refetchThreads(): void {
-    void queryClient.invalidateQueries({ queryKey: queries.threads.queryKey });
+  /** Events that arrive during a fetch share one later fetch. Restarting it for each would starve a slow link. */
+  async function refetchThreads(): Promise<void> {
+    if (isThreadsRefetchQueued) return;
+    const filters = { queryKey: queries.threads.queryKey };
+    if (queryClient.isFetching(filters) > 0) {
+      isThreadsRefetchQueued = true;
+      await queryClient.refetchQueries(filters, { cancelRefetch: false });
+      isThreadsRefetchQueued = false;
+    }
+    await queryClient.invalidateQueries(filters);
+  }
+
+  /** A missed read receipt or acknowledgement changes messages without adding one. */
+  function refetchAfterConnect(): void {
+    void refetchThreads();
+    void queryClient.invalidateQueries({ queryKey: RECENT_MESSAGES_KEY });
   }
 
   function refetchThread({ threadId }: { threadId: string }): void {
-    refetchThreads();
+    void refetchThreads();
     void queryClient.invalidateQueries({ queryKey: createRecentMessagesQuery(api, threadId).queryKey });
   }
 
@@ -35,25 +50,32 @@ export function startMessageSync(
     // After a missed event, the refetched threads show the gap and `fetchMissingMessages` fills it.
     if (newestSequence === message.sequence - 1)
       updateCachedItems(queryClient, query, (items) => [message, ...items].slice(0, LIMITS.listPageSize));
-    refetchThreads();
+    void refetchThreads();
     if (message.senderRole === 'system') refreshHiringQueries(queryClient, queries);
+  }
+
+  async function fetchMessagesAfter(threadId: string, cachedSequence: number): Promise<void> {
+    const query = createRecentMessagesQuery(api, threadId);
+    await queryClient.cancelQueries({ queryKey: query.queryKey });
+    await queryClient.prefetchQuery({ ...query, staleTime: 0 });
+    const hasMissedNotice = getCachedItems(queryClient, query)?.some(
+      ({ sequence, senderRole }) => sequence > cachedSequence && senderRole === 'system',
+    );
+    if (hasMissedNotice) refreshHiringQueries(queryClient, queries);
   }
 
   function fetchMissingMessages(): void {
     for (const { id, lastMessage } of getCachedItems(queryClient, queries.threads) ?? []) {
       const query = createRecentMessagesQuery(api, id);
       const newestSequence = getCachedItems(queryClient, query)?.[0]?.sequence ?? 0;
-      if (!lastMessage || lastMessage.sequence <= newestSequence) continue;
-      void queryClient
-        .cancelQueries({ queryKey: query.queryKey })
-        .then(() => queryClient.prefetchQuery({ ...query, staleTime: 0 }));
+      if (lastMessage && lastMessage.sequence > newestSequence) void fetchMessagesAfter(id, newestSequence);
     }
   }
 
   function getRealtimeClient(): Promise<RealtimeClient> {
     realtimePromise ??= services.backend
       .connectRealtime(connection, {
-        connect: refetchThreads,
+        connect: refetchAfterConnect,
         'message:new': storeMessage,
         'thread:read': refetchThread,
         'thread:updated': refetchThread,
