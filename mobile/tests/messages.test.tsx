@@ -36,6 +36,15 @@ test('an offline send keeps its text and is not sent on reconnect', async () => 
   expect(JSON.stringify(await device.api.listThreads())).not.toContain('Arriving');
 });
 
+test('editing a refused message clears its error', async () => {
+  await pressControl(/Sample Shipping/);
+  await fillField('Message', 'x'.repeat(4001));
+  await pressControl('Send');
+  expect(screen.getByText(/at most 4000/)).toBeOnTheScreen();
+  await fillField('Message', 'Arriving on Monday');
+  expect(screen.queryByText(/at most 4000/)).toBeNull();
+});
+
 test('a thread that was never opened is readable offline', async () => {
   await switchNetwork(device, 'offline');
   await renderApp({ device, initialUrl: '/messages' });

@@ -19,10 +19,12 @@ export function useComposer(threadId: string): Composer {
   const { device, sendMessage } = useSessionScope();
   const [body, setBody] = useState('');
   const [category, setCategory] = useState<Category>('general');
+  const [isErrorDismissed, setIsErrorDismissed] = useState(false);
   const unconfirmedDraftRef = useRef<MessageDraft | null>(null);
   useUnsavedChangesGuard(body.trim() !== '');
 
   const sendAction = useAction(async () => {
+    setIsErrorDismissed(false);
     const result = messageDraftSchema.safeParse({ category, body });
     if (!result.success)
       throw new ApiError(422, { code: 'validation_failed', message: result.error.issues[0]?.message ?? '' });
@@ -40,5 +42,11 @@ export function useComposer(threadId: string): Composer {
     );
   });
 
-  return { body, category, setBody, setCategory, sendAction };
+  function editBody(text: string): void {
+    setBody(text);
+    if (sendAction.errorMessage) setIsErrorDismissed(true);
+  }
+
+  const errorMessage = isErrorDismissed ? null : sendAction.errorMessage;
+  return { body, category, setBody: editBody, setCategory, sendAction: { ...sendAction, errorMessage } };
 }
