@@ -128,8 +128,8 @@ test('closing the dialog asks before discarding a draft', async ({ portalPage })
   await expect(getField(portalPage, 'Message')).toHaveValue('Unfinished');
 });
 
-test('earlier messages load in order', async ({ portalPage, server, thread }) => {
-  const bodies = Array.from({ length: LIMITS.listPageSize + 2 }, (_, index) => `Update ${index}.`);
+test('earlier messages load in order above the scroll position', async ({ portalPage, server, thread }) => {
+  const bodies = Array.from({ length: LIMITS.listPageSize + 20 }, (_, index) => `Update ${index}.`);
   for (const body of bodies) {
     await portalPage.request.post(`/api/company/seafarers/${thread.userId}/messages`, {
       data: { category: 'general', body },
@@ -140,6 +140,7 @@ test('earlier messages load in order', async ({ portalPage, server, thread }) =>
   await portalPage.reload();
   await getControl(portalPage, 'Show earlier messages').click();
   await expect(getMessage(portalPage, 'Update').locator('[dir=auto]')).toHaveText(bodies);
+  await expect(getMessage(portalPage, bodies.at(-LIMITS.listPageSize))).toBeInViewport();
 });
 
 test('a notice to many lists each member until they acknowledge', async ({

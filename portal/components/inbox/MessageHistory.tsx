@@ -50,7 +50,10 @@ export function MessageHistory({ thread, ref }: MessageHistoryProps): ReactEleme
       <QueryGate query={list}>
         {(messages) => (
           <div role="log" aria-label="Messages" className="flex flex-col gap-4">
-            <NextPageButton list={list} label="Show earlier messages" />
+            {/* As the scroll anchor, the button would move the viewport to the top of the loaded page. */}
+            <div className="flex flex-col [overflow-anchor:none] empty:hidden">
+              <NextPageButton list={list} label="Show earlier messages" />
+            </div>
             {messages.length === 0 && <p className="text-center text-muted">No messages yet.</p>}
             {messages.toReversed().map((message, index, history) => (
               <Fragment key={message.id}>
