@@ -1,4 +1,3 @@
-import { en } from '@/locales/en';
 import { QueryObserver } from '@tanstack/react-query';
 import { getCachedItems } from './queries';
 import type { SessionCore } from './session-core';
@@ -17,7 +16,7 @@ export function startPushRegistration(core: SessionCore): PushRegistration {
   let hasRequestedPermission = false;
 
   function registerChannel(): Promise<void> {
-    return push.registerChannel(en.messages.pushChannel);
+    return push.registerChannel(core.i18n.t('messages.pushChannel'));
   }
 
   /** Returns the token that the server has. */

@@ -27,6 +27,7 @@ export interface SessionCore {
   session: StoredSession;
   /** Aborts when the session ends. */
   signal: AbortSignal;
+  i18n: i18n;
   connection: BackendConnection;
   api: SeafarerApi;
   device: DeviceServices;
@@ -40,7 +41,7 @@ export interface SessionCore {
 }
 
 export async function openSessionCore(
-  { services, sessionStore }: ScopeDependencies,
+  { services, i18n, sessionStore }: ScopeDependencies,
   session: StoredSession,
   { signal, onUnauthorized }: { signal: AbortSignal; onUnauthorized: () => void },
 ): Promise<SessionCore> {
@@ -57,6 +58,7 @@ export async function openSessionCore(
   return {
     session,
     signal,
+    i18n,
     connection,
     api,
     device,

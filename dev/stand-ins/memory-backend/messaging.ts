@@ -67,9 +67,7 @@ export function createMemoryMessaging(
   }
 
   async function listThreads(): Promise<Thread[]> {
-    return (await listMemberships()).items
-      .filter(({ id, status }) => status === 'active' || messagesByThreadId.has(id))
-      .map(openThread);
+    return (await listMemberships()).items.filter(({ status }) => status !== 'pending').map(openThread);
   }
 
   async function getThread(threadId: string): Promise<Thread> {

@@ -1,6 +1,5 @@
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { upsertCachedItem } from '@/lib/cache-updates';
 import { useSessionScope } from '@/lib/session-context';
 import type { Thread } from '@berthbook/domain/schemas/thread';
 import { useIsFocused } from 'expo-router';
@@ -18,7 +17,8 @@ export function useReadReceipt({ id, unreadCount }: Thread, displayedSequence: n
       return;
     // After a failure the thread stays unread, and the next opening tries again.
     api.markThreadRead(id, displayedSequence).then(
-      (thread) => upsertCachedItem(queryClient, queries.threads, thread),
+      // Refetched, because the response may be older than a message that has arrived since.
+      () => queryClient.invalidateQueries({ queryKey: queries.threads.queryKey }),
       () => undefined,
     );
   }, [api, queryClient, queries, id, unreadCount, displayedSequence, isFocused, isForeground, isOnline]);

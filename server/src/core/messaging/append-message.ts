@@ -15,6 +15,7 @@ export type NewMessage = Pick<
 > & { file: FileRow | null };
 
 const IS_TARGET_THREAD = eq(threads.id, sql.placeholder('threadId'));
+const IS_NOTICE = sql.placeholder('isNotice');
 
 const getQueries = preparePerConnection((connection) => ({
   insertMessage: connection
@@ -41,6 +42,8 @@ const getQueries = preparePerConnection((connection) => ({
     .set({
       lastSequence: sql`${threads.lastSequence} + 1`,
       lastMessageAt: sql`${sql.placeholder('sentAt')}`,
+      inboxSequence: sql`case when ${IS_NOTICE} then ${threads.inboxSequence} else ${threads.lastSequence} + 1 end`,
+      inboxMessageAt: sql`case when ${IS_NOTICE} then ${threads.inboxMessageAt} else ${sql.placeholder('sentAt')} end`,
       seafarerUnreadCount: sql`${threads.seafarerUnreadCount} + ${sql.placeholder('seafarerIncrement')}`,
       companyUnreadCount: sql`${threads.companyUnreadCount} + ${sql.placeholder('companyIncrement')}`,
     })
@@ -72,6 +75,7 @@ export async function appendMessage(
   await advanceThread.execute({
     threadId,
     sentAt: row.sentAt,
+    isNotice: row.senderRole === 'system',
     seafarerIncrement: isToSeafarer ? 1 : 0,
     companyIncrement: isToSeafarer ? 0 : 1,
   });

@@ -31,14 +31,17 @@ export const threads = pgTable(
       .references(() => accounts.id),
     lastSequence: integer().notNull().default(0),
     lastMessageAt: isoTimestamp().notNull().default(NOW),
+    /** The last message that a person wrote, or else the first. Automatic notices must not bury conversations. */
+    inboxSequence: integer().notNull().default(1),
+    inboxMessageAt: isoTimestamp().notNull().default(NOW),
     seafarerUnreadCount: integer().notNull().default(0),
     companyUnreadCount: integer().notNull().default(0),
   },
   (table) => [
     uniqueIndex().on(table.userId, table.accountId),
-    index().on(table.accountId, table.lastMessageAt, table.id),
+    index().on(table.accountId, table.inboxMessageAt, table.id),
     index('threads_company_unread')
-      .on(table.accountId, table.lastMessageAt, table.id)
+      .on(table.accountId, table.inboxMessageAt, table.id)
       .where(sql`${table.companyUnreadCount} > 0`),
   ],
 );

@@ -17,9 +17,9 @@ import {
 import type { Services } from '../../core/services';
 import { files, IS_UNREAD_BY_COMPANY, memberships, messages, profiles, threads } from '../../db/schema';
 import { createThreadOperations } from './thread-operations';
-import { IS_LAST_MESSAGE, THREAD_COLUMNS } from './thread-sql';
+import { THREAD_COLUMNS } from './thread-sql';
 
-const THREAD_KEYSET = createNewestFirstKeyset('threads', threads.lastMessageAt, threads.id);
+const THREAD_KEYSET = createNewestFirstKeyset('threads', threads.inboxMessageAt, threads.id);
 const MESSAGE_KEYSET = createNewestFirstKeyset('unacknowledged', messages.sentAt, messages.id);
 const ATTACHMENT_CONVERSION = { maxEdgePixels: IMAGE_ENCODING.maxEdgePixels, acceptsPdf: true };
 
@@ -44,11 +44,15 @@ export function createInboxOperations(services: Services): InboxOperations {
         userId: profiles.userId,
         fullName: sql<string>`coalesce(${profiles.fullName}, ${memberships.fullName})`,
         unreadCount: threads.companyUnreadCount,
+        lastMessageAt: threads.inboxMessageAt,
       })
       .from(threads)
       .innerJoin(memberships, and(IS_THREAD_MEMBERSHIP, canSeeMembership(company.id)))
       .leftJoin(profiles, and(eq(profiles.userId, threads.userId), canReadRecord(company.id)))
-      .leftJoin(messages, IS_LAST_MESSAGE)
+      .leftJoin(
+        messages,
+        and(eq(messages.threadId, threads.id), eq(messages.sequence, threads.inboxSequence)),
+      )
       .where(condition)
       .orderBy(...buildOrderBy(THREAD_KEYSET))
       .limit(PAGE_QUERY_LIMIT);

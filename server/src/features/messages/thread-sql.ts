@@ -9,7 +9,7 @@ export const IS_LAST_MESSAGE = and(
   eq(messages.sequence, threads.lastSequence),
 );
 
-/** What both sides see of a thread. Left-join `messages` on `IS_LAST_MESSAGE`. */
+/** What both sides see of a thread. Left-join `messages` on the message to preview. */
 export const THREAD_COLUMNS = {
   id: threads.id,
   accountId: threads.accountId,
