@@ -20,6 +20,12 @@ export const ERROR_MESSAGES = {
   terms_not_accepted: 'Accept the terms to continue.',
   invalid_credentials: 'The e-mail address or password is wrong.',
 
+  wrong_password: 'This is not your current password.',
+  invalid_code_format: `Enter the ${LIMITS.codeLength}-digit code from the e-mail.`,
+  code_invalid: 'This code is wrong or has expired. Check it, or ask for a new one.',
+  document_number_required: 'To show that this account is yours, enter the number of one of its documents.',
+  document_number_wrong: 'No document in this account has this number.',
+
   invalid_phone: 'Enter the full number with its country code, such as +63 917 555 0100.',
   birth_date_in_future: 'The date of birth cannot be in the future.',
   too_many_languages: `List ${LIMITS.languageCount} languages or fewer.`,

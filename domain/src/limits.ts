@@ -23,6 +23,9 @@ export const LIMITS = {
   bulkItemCount: 200,
   listPageSize: 50,
   messageLength: 4000,
+  codeLength: 6,
+  codeMinutes: 10,
+  deletionGraceDays: 30,
   attachmentBytesPerCompany: 10 * GIBIBYTE,
 } as const;
 

@@ -1,10 +1,11 @@
+import { createAccountApi, type AccountApi } from '../account-api';
 import type { HttpClient } from '../http-client';
 import { createCrewApi, type CrewApi } from './crew-api';
 import { createInboxApi, type InboxApi } from './inbox-api';
 import { createStaffApi, type StaffApi } from './staff-api';
 import { createVacanciesApi, type VacanciesApi } from './vacancies-api';
 
-export type CompanyApi = StaffApi & CrewApi & VacanciesApi & InboxApi;
+export type CompanyApi = StaffApi & CrewApi & VacanciesApi & InboxApi & AccountApi;
 
 /** Staff authenticate with a cookie, so the client's connection has no token. */
 export function createCompanyApi(httpClient: HttpClient): CompanyApi {
@@ -13,5 +14,6 @@ export function createCompanyApi(httpClient: HttpClient): CompanyApi {
     ...createCrewApi(httpClient),
     ...createVacanciesApi(httpClient),
     ...createInboxApi(httpClient),
+    ...createAccountApi(httpClient, '/company'),
   };
 }

@@ -1,10 +1,12 @@
+import { createAccountApi, type AccountApi } from '../account-api';
 import { createHttpClient, type Connection } from '../http-client';
 import { createAuthApi, type AuthApi } from './auth-api';
 import { createHiringApi, type HiringApi } from './hiring-api';
 import { createMessagesApi, type MessagesApi } from './messages-api';
+import { createPrivacyApi, type PrivacyApi } from './privacy-api';
 import { createRecordsApi, type RecordsApi } from './records-api';
 
-export type SeafarerApi = AuthApi & RecordsApi & HiringApi & MessagesApi;
+export type SeafarerApi = AuthApi & RecordsApi & HiringApi & MessagesApi & AccountApi & PrivacyApi;
 
 export function createSeafarerApi(connection: Connection): SeafarerApi {
   const httpClient = createHttpClient(connection);
@@ -13,5 +15,7 @@ export function createSeafarerApi(connection: Connection): SeafarerApi {
     ...createRecordsApi(httpClient),
     ...createHiringApi(httpClient),
     ...createMessagesApi(httpClient),
+    ...createAccountApi(httpClient, ''),
+    ...createPrivacyApi(httpClient),
   };
 }

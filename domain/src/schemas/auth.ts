@@ -34,8 +34,16 @@ export const userSchema = z.object({
   email: z.string(),
   createdAt: z.iso.datetime(),
   deletionRequestedAt: z.iso.datetime().nullable(),
+  emailConfirmedAt: z.iso.datetime().nullable(),
+  /** For a seafarer: reminders, push and reminder mail. For staff: the daily mail. */
+  notificationsEnabled: z.boolean(),
 });
 export type User = z.output<typeof userSchema>;
 
-export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export const sessionSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  /** True when this login cancelled a deletion request. */
+  wasDeletionCancelled: z.boolean().optional(),
+});
 export type Session = z.output<typeof sessionSchema>;

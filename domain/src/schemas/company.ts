@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ERROR_MESSAGES } from '../errors';
-import { emailField, registrationSchema } from './auth';
+import { emailField, registrationSchema, userSchema } from './auth';
 import { requiredLineField } from './fields';
 
 export const STAFF_ROLES = ['admin', 'recruiter'] as const;
@@ -27,7 +27,12 @@ export const staffMemberSchema = z.object({
 export type StaffMember = z.output<typeof staffMemberSchema>;
 
 /** The token is in an HttpOnly cookie. */
-export const staffSessionSchema = z.object({ user: staffMemberSchema, account: companySchema });
+export const staffSessionSchema = z.object({
+  user: staffMemberSchema.extend(
+    userSchema.pick({ emailConfirmedAt: true, notificationsEnabled: true }).shape,
+  ),
+  account: companySchema,
+});
 export type StaffSession = z.output<typeof staffSessionSchema>;
 
 export const staffRoleUpdateSchema = z.object({ role: z.enum(STAFF_ROLES, ERROR_MESSAGES.invalid_value) });

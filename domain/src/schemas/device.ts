@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ERROR_MESSAGES } from '../errors';
+import { LANGUAGES } from '../languages';
 
 const PUSH_TOKEN_MAX_LENGTH = 1024;
 
@@ -9,5 +10,6 @@ export const deviceSchema = z.object({
     .max(PUSH_TOKEN_MAX_LENGTH, ERROR_MESSAGES.invalid_value)
     .regex(/^[\w:.-]+$/, ERROR_MESSAGES.invalid_value),
   platform: z.enum(['ios', 'android', 'web'], ERROR_MESSAGES.invalid_value),
+  language: z.enum(LANGUAGES, ERROR_MESSAGES.invalid_value).optional(),
 });
 export type Device = z.output<typeof deviceSchema>;
