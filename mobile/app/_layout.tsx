@@ -17,6 +17,7 @@ export default function RootLayout(): ReactElement {
         <Stack.Protected guard={session === null} redirectTo="(signed-in)">
           <Stack.Screen name="(auth)/login" />
           <Stack.Screen name="(auth)/register" />
+          <Stack.Screen name="(auth)/forgot-password" />
         </Stack.Protected>
       </Stack>
     </AppShell>

@@ -19,7 +19,7 @@ export interface AppRuntime {
 
 export async function createAppRuntime(services: Services): Promise<AppRuntime> {
   const settingsStore = await loadSettingsStore(services.preferences);
-  const i18n = await createI18n();
+  const i18n = await createI18n(settingsStore.getState().language ?? services.getDeviceLanguage());
   const feedbackStore = createFeedbackStore();
   const sessionStore = createSessionStore();
   const dependencies = { services, i18n, settingsStore, feedbackStore, sessionStore };

@@ -2,6 +2,7 @@ import { createFileCache, type FileCache } from '@/sync/file-cache';
 import { buildDocumentViews, type DocumentView } from '@/sync/outbox/document-view';
 import { openOutbox, type Outbox } from '@/sync/outbox/outbox';
 import { listUploadablePages } from '@/sync/outbox/page-sender';
+import type { User } from '@berthbook/domain/schemas/auth';
 import type { DocumentRecord } from '@berthbook/domain/schemas/document';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -75,8 +76,9 @@ export async function startDocumentSync(
     if (signal.aborted) return;
     const documents = publishDocuments();
     const offlineFiles = listOfflineFiles(core);
+    const { notificationsEnabled } = queryClient.getQueryData<User>(queries.user.queryKey) ?? session.user;
     // An unknown list is not an empty one: it must not cancel reminders or delete files.
-    if (getServerDocuments()) reminders.reconcile(documents);
+    if (getServerDocuments()) reminders.reconcile(notificationsEnabled ? documents : []);
     if (offlineFiles) fileCache.mirrorFiles(offlineFiles);
   }
 

@@ -1,3 +1,4 @@
+import type { Language } from '@berthbook/domain/languages';
 import { QueryObserver } from '@tanstack/react-query';
 import { getCachedItems } from './queries';
 import type { SessionCore } from './session-core';
@@ -19,13 +20,16 @@ export function startPushRegistration(core: SessionCore): PushRegistration {
     return push.registerChannel(core.i18n.t('messages.pushChannel'));
   }
 
-  /** Returns the token that the server has. */
+  /** Returns the registration that the server has. */
   async function registerToken(): Promise<string | null> {
     await registerChannel();
     const device = await push.register();
     if (!device) return null;
-    if (device.pushToken !== queryClient.getQueryData(REGISTRATION_KEY)) await api.registerDevice(device);
-    return device.pushToken;
+    const registration = { ...device, language: core.i18n.language as Language };
+    const registrationJson = JSON.stringify(registration);
+    if (registrationJson !== queryClient.getQueryData(REGISTRATION_KEY))
+      await api.registerDevice(registration);
+    return registrationJson;
   }
 
   // As a query, the registration runs again on foreground, on reconnect and after a transient failure.

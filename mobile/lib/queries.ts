@@ -2,6 +2,7 @@ import type { VersionedList } from '@berthbook/client/http-client';
 import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
 import type { Application } from '@berthbook/domain/schemas/application';
 import type { Assignment } from '@berthbook/domain/schemas/assignment';
+import type { User } from '@berthbook/domain/schemas/auth';
 import type { DocumentRecord } from '@berthbook/domain/schemas/document';
 import type { Job } from '@berthbook/domain/schemas/job';
 import type { Membership } from '@berthbook/domain/schemas/membership';
@@ -19,6 +20,7 @@ export type ListQuery<Item> = CachedQuery<VersionedList<Item>>;
 
 /** The server data that the device keeps for offline reading. */
 export interface Queries {
+  user: CachedQuery<User>;
   profile: CachedQuery<Profile>;
   documents: ListQuery<DocumentRecord>;
   assignments: ListQuery<Assignment>;
@@ -46,6 +48,7 @@ function defineListQuery<Item>(
 
 export function createQueries(api: SeafarerApi): Queries {
   return {
+    user: { queryKey: [PERSISTED_KEY_PREFIX, 'user'], queryFn: () => api.getUser() },
     profile: { queryKey: [PERSISTED_KEY_PREFIX, 'profile'], queryFn: () => api.getProfile() },
     documents: defineListQuery('documents', api.listDocuments),
     assignments: defineListQuery('assignments', api.listAssignments),

@@ -9,6 +9,8 @@ export interface SessionManager {
   restoreSession: () => Promise<void>;
   startSession: (session: StoredSession) => Promise<void>;
   endSession: (reason: SignOutReason) => Promise<void>;
+  /** The server ends the session before it answers `request`, which the app first sees as an expiry. */
+  endSessionByDeletion: (request: Promise<unknown>) => Promise<void>;
 }
 
 export function createSessionManager(dependencies: ScopeDependencies): SessionManager {
@@ -56,7 +58,16 @@ export function createSessionManager(dependencies: ScopeDependencies): SessionMa
     startSession: async (session) => {
       await services.sessionStorage.saveSession(session);
       await openScope(session);
+      if (session.wasDeletionCancelled)
+        feedbackStore.getState().showToast(dependencies.i18n.t('privacy.deletionCancelled'));
     },
     endSession,
+    endSessionByDeletion: async (request) => {
+      const deletedScope = scope;
+      await request;
+      if (scope === deletedScope) await endSession('deletion');
+      else await deletedScope?.closeScope('deletion');
+      sessionStore.setState({ signOutReason: 'deletion' });
+    },
   };
 }

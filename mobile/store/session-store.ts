@@ -2,7 +2,7 @@ import type { StoredSession } from '@/services/session-storage/session-storage';
 import type { Href } from 'expo-router';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export type SignOutReason = 'requested' | 'expired';
+export type SignOutReason = 'requested' | 'expired' | 'deletion';
 
 export interface SessionState {
   session: StoredSession | null;

@@ -1,4 +1,5 @@
 import type { KeyValueStore } from '@/services/device-storage/device-storage';
+import type { Language } from '@berthbook/domain/languages';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -6,12 +7,14 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export interface Settings {
   theme: (typeof THEME_PREFERENCES)[number];
   areScansHeld: boolean;
+  /** Null follows the device. */
+  language: Language | null;
 }
 
 export type SettingsStore = StoreApi<Settings>;
 
 const STORAGE_KEY = 'settings';
-const DEFAULT_SETTINGS: Settings = { theme: 'system', areScansHeld: false };
+const DEFAULT_SETTINGS: Settings = { theme: 'system', areScansHeld: false, language: null };
 
 export async function loadSettingsStore(preferences: KeyValueStore): Promise<SettingsStore> {
   const storedSettings = JSON.parse((await preferences.readValue(STORAGE_KEY)) ?? '{}') as Partial<Settings>;

@@ -76,6 +76,7 @@ export function createTestDevice(): TestDevice {
     network,
     sessionStorage: createMemorySessionStorage(),
     preferences: createMemoryKeyValueStore(),
+    getDeviceLanguage: () => 'en',
     loadDeviceServices: async () => {
       const { signal } = processController;
       const { tabs } = deviceServices;

@@ -9,7 +9,7 @@ import {
   submitAssignment,
 } from '../support/seafarer-app';
 
-const SIGNED_OUT_PATHS = ['/login', '/register', '/no-such-page'];
+const SIGNED_OUT_PATHS = ['/login', '/register', '/forgot-password', '/terms', '/privacy', '/no-such-page'];
 const SIGNED_IN_PATHS = [
   '/',
   '/accounts',
@@ -25,6 +25,11 @@ const SIGNED_IN_PATHS = [
   '/accounts/add',
   '/messages',
   '/settings',
+  '/settings/password',
+  '/settings/email',
+  '/settings/confirm-email',
+  '/settings/deletion',
+  '/resources',
 ];
 
 async function expectAccessiblePaths(page, paths) {

@@ -1,6 +1,8 @@
 import { createOfflineError } from '@berthbook/client/api-error';
 import type { Connection } from '@berthbook/client/http-client';
 import type { RealtimeClient } from '@berthbook/client/realtime';
+import type { AccountApi } from '@berthbook/client/account-api';
+import type { PrivacyApi } from '@berthbook/client/seafarer/privacy-api';
 import type { RecordsApi } from '@berthbook/client/seafarer/records-api';
 import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
 import { ERROR_MESSAGES } from '@berthbook/domain/errors';
@@ -13,6 +15,7 @@ import {
   type Session,
   type User,
 } from '@berthbook/domain/schemas/auth';
+import { createMemoryAccountApi, PUBLIC_ACCOUNT_CALLS } from './account-api';
 import { createApiError, parseRequest } from './api-errors';
 import type { BackendPlatform } from './backend-platform';
 import { guardCalls } from './guard-calls';
@@ -24,7 +27,7 @@ const UNREGISTERED_USER_NAME = 'Sample Seafarer';
 
 interface Seafarer {
   user: User;
-  api: RecordsApi & MemoryHiring['api'] & MemoryMessaging;
+  api: RecordsApi & AccountApi & PrivacyApi & MemoryHiring['api'] & MemoryMessaging;
   activateMembership: () => void;
 }
 
@@ -49,6 +52,8 @@ export function createMemoryBackend(platform: BackendPlatform): MemoryBackend {
       email,
       createdAt: new Date().toISOString(),
       deletionRequestedAt: null,
+      emailConfirmedAt: new Date().toISOString(),
+      notificationsEnabled: true,
     };
     const { api, activateMembership } = createMemoryHiring(user.id, platform.generateId);
     return {
@@ -56,6 +61,7 @@ export function createMemoryBackend(platform: BackendPlatform): MemoryBackend {
       api: {
         ...createUserApi(user.id, fullName, platform),
         ...api,
+        ...createMemoryAccountApi(user, () => endSessions(user.id)),
         ...createMemoryMessaging(api, platform.generateId),
       },
       activateMembership,
@@ -66,6 +72,12 @@ export function createMemoryBackend(platform: BackendPlatform): MemoryBackend {
     const seafarer = buildSeafarer(email, fullName);
     seafarersByEmail.set(email, seafarer);
     return seafarer;
+  }
+
+  function endSessions(userId: string): void {
+    for (const [token, { user }] of seafarersByToken) {
+      if (user.id === userId) seafarersByToken.delete(token);
+    }
   }
 
   function startSession(seafarer: Seafarer): Session {
@@ -105,7 +117,12 @@ export function createMemoryBackend(platform: BackendPlatform): MemoryBackend {
     }
 
     const userApi = seafarersByToken.get(token)?.api ?? anonymousApi;
-    return { registerUser, logIn, ...guardCalls({ ...userApi, logOut }, assertAuthorized) };
+    return {
+      registerUser,
+      logIn,
+      ...guardCalls({ ...userApi, logOut }, assertAuthorized),
+      ...PUBLIC_ACCOUNT_CALLS,
+    };
   }
 
   return {

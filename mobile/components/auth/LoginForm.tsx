@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useLoginForm } from '@/hooks/auth/useAuthForms';
 import { useSessionState } from '@/hooks/auth/useSessionState';
+import { LIMITS } from '@berthbook/domain/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +20,12 @@ export function LoginForm(): ReactElement {
   return (
     <>
       {signOutReason === 'expired' && <Banner severity="warning" message={t('auth.sessionExpired')} />}
+      {signOutReason === 'deletion' && (
+        <Banner
+          severity="info"
+          message={t('privacy.deletionRequested', { days: LIMITS.deletionGraceDays })}
+        />
+      )}
       {pendingHrefs.length > 0 && <Banner severity="info" message={t('auth.continueAfterSignIn')} />}
       <EmailField
         control={form.control}
@@ -36,6 +43,7 @@ export function LoginForm(): ReactElement {
       />
       <OwnDeviceField control={form.control} name="isPersistent" />
       <SubmitButton label={t('auth.signIn')} submission={submission} />
+      <Button variant="link" label={t('account.forgotPassword')} href="/forgot-password" className="-my-2" />
       <View className="mt-2 gap-3 border-t border-hairline pt-5">
         <Text variant="detail" className="text-center">
           {t('auth.registerPrompt')}

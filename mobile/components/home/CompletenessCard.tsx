@@ -6,7 +6,7 @@ import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CardRow } from './CardRow';
+import { CardRow } from '@/components/ui/CardRow';
 
 const ITEM_HREFS: Partial<Record<CompletenessItem, Href>> = {
   document: '/documents/new',

@@ -11,7 +11,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CardRow } from './CardRow';
+import { CardRow } from '@/components/ui/CardRow';
 
 const COLLAPSED_ROW_COUNT = 5;
 

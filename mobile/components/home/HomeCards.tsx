@@ -1,5 +1,6 @@
 import { RemindersOffBanner } from '@/components/documents/RemindersOffBanner';
 import { SeaDaysCard } from '@/components/sea-time/SeaDaysCard';
+import { EmailConfirmationBanner } from '@/components/settings/EmailConfirmationBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -7,6 +8,7 @@ import type { HomeOverview } from '@/hooks/home/useHomeOverview';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useToday } from '@/hooks/useToday';
 import { computeCompleteness } from '@berthbook/domain/rules/completeness';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -37,9 +39,11 @@ export function HomeCards({ profile, documents, assignments }: HomeOverview): Re
       )}
       <ExpiringDocumentsCard documents={documents} />
       <SeaDaysCard assignments={assignments} hasLink />
+      <EmailConfirmationBanner />
       <CompletenessCard completeness={completeness} />
       <UnreadMessagesCard />
       <NewestJobsCard />
+      <Button variant="secondary" icon={LifeBuoy} label={t('home.resources')} href="/resources" />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { useNewestJobs } from '@/hooks/jobs/useJobs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardRow } from './CardRow';
+import { CardRow } from '@/components/ui/CardRow';
 
 const JOB_COUNT = 3;
 

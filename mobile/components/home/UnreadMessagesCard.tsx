@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { useThreads } from '@/hooks/messages/useThreads';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardRow } from './CardRow';
+import { CardRow } from '@/components/ui/CardRow';
 
 export function UnreadMessagesCard(): ReactElement {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import { useFileUri } from '@/hooks/useFileUri';
 import { navigateToArea } from '@/lib/navigation';
 import { usePathname, type Href } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ import { AREAS } from './areas';
 const DESTINATIONS = [
   { name: 'home', href: '/', icon: House },
   ...AREAS,
+  { name: 'resources', href: '/resources', icon: LifeBuoy },
   { name: 'settings', href: '/settings', icon: Settings },
 ] as const;
 

@@ -5,6 +5,8 @@ import { createSpaceKeyProps } from './space-key';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_OPTIONS_PER_ROW = 3;
+
 interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Value[];
@@ -37,6 +39,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option)}
             className={mergeClasses(
               'grow items-center justify-center border-b-2 border-card bg-card px-2',
+              options.length > MAX_OPTIONS_PER_ROW && 'w-1/2',
               option === value && 'border-gold bg-navy',
             )}
           >

@@ -28,6 +28,7 @@ export const common = {
     assignments: 'Assignments',
     jobs: 'Jobs',
     messages: 'Messages',
+    resources: 'Resources',
     settings: 'Settings',
   },
   dates: {
@@ -91,5 +92,6 @@ export const common = {
     unreadTitle: 'Unread messages',
     noUnread: 'Nothing unread. Travel and assignment notices from your companies arrive here.',
     jobsTitle: 'Newest jobs',
+    resources: 'Your rights, and who can help',
   },
 };

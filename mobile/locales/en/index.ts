@@ -6,6 +6,7 @@ import { errors } from './errors';
 import { hiring } from './hiring';
 import { messages } from './messages';
 import { profile } from './profile';
+import { reference } from './reference';
 import { reminders } from './reminders';
 import { scanner } from './scanner';
 
@@ -20,6 +21,7 @@ export const en = {
   ...assignments,
   ...hiring,
   ...messages,
+  ...reference,
 };
 
 export type Translation = typeof en;

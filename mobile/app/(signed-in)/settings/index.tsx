@@ -1,6 +1,8 @@
 import { AreaScreen } from '@/components/navigation/AreaScreen';
 import { AppearanceCard } from '@/components/settings/AppearanceCard';
 import { DataUseCard } from '@/components/settings/DataUseCard';
+import { NotificationsCard } from '@/components/settings/NotificationsCard';
+import { PrivacyCard } from '@/components/settings/PrivacyCard';
 import { SignInCard } from '@/components/settings/SignInCard';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import type { ReactElement } from 'react';
@@ -12,8 +14,10 @@ export default function SettingsScreen(): ReactElement {
     <AreaScreen title={t('areas.settings')}>
       <ScrollPage>
         <AppearanceCard />
+        <NotificationsCard />
         <DataUseCard />
         <SignInCard />
+        <PrivacyCard />
       </ScrollPage>
     </AreaScreen>
   );
