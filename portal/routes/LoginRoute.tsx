@@ -7,6 +7,7 @@ export default function LoginRoute(): ReactElement {
   return (
     <AuthPage title="Company sign-in">
       <LoginForm />
+      <ButtonLink to="/forgot-password" variant="link" label="Forgot password" />
       <ButtonLink to="/register" variant="secondary" label="Register your company" />
     </AuthPage>
   );

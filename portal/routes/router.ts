@@ -45,6 +45,12 @@ const loginRoute = createRoute({
   component: lazyRouteComponent(() => import('./LoginRoute')),
 });
 
+const forgotPasswordRoute = createRoute({
+  getParentRoute: () => rootRoute,
+  path: 'forgot-password',
+  component: lazyRouteComponent(() => import('./ForgotPasswordRoute')),
+});
+
 const registerRoute = createRoute({
   getParentRoute: () => rootRoute,
   path: 'register',
@@ -125,8 +131,15 @@ const staffRoute = createRoute({
   component: lazyRouteComponent(() => import('./StaffRoute')),
 });
 
+const settingsRoute = createRoute({
+  getParentRoute: () => signedInRoute,
+  path: 'settings',
+  component: lazyRouteComponent(() => import('./SettingsRoute')),
+});
+
 const routeTree = rootRoute.addChildren([
   loginRoute,
+  forgotPasswordRoute,
   registerRoute,
   acceptInvitationRoute,
   signedInRoute.addChildren([
@@ -140,6 +153,7 @@ const routeTree = rootRoute.addChildren([
     applicationsRoute,
     joinCodeRoute,
     staffRoute,
+    settingsRoute,
   ]),
 ]);
 

@@ -5,6 +5,15 @@ import type { RegistrationRequest } from '@berthbook/domain/schemas/auth';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
+/** Opens in a new tab, so that the form keeps its values. */
+function LegalLink({ href, label }: { href: string; label: string }): ReactElement {
+  return (
+    <a href={href} target="_blank" rel="noreferrer" className="text-link underline underline-offset-4">
+      {label}
+    </a>
+  );
+}
+
 export function UserFields({ isEmailReadOnly = false }: { isEmailReadOnly?: boolean }): ReactElement {
   const { control } = useFormContext<RegistrationRequest>();
   return (
@@ -22,7 +31,12 @@ export function UserFields({ isEmailReadOnly = false }: { isEmailReadOnly?: bool
       <CheckboxField
         control={control}
         name="termsAccepted"
-        label="I accept the terms of use and the privacy notice"
+        label={
+          <span>
+            I accept the <LegalLink href="/terms" label="terms of use" /> and the{' '}
+            <LegalLink href="/privacy" label="privacy notice" />
+          </span>
+        }
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { Checkbox } from '@/components/ui/Checkbox';
-import { useId, type ReactElement } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { FieldProps } from './FieldFrame';
 
@@ -8,7 +8,7 @@ export function CheckboxField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
-}: FieldProps<Values, Output>): ReactElement {
+}: Omit<FieldProps<Values, Output>, 'label'> & { label: ReactNode }): ReactElement {
   const {
     field: { value, ...field },
     fieldState: { error },

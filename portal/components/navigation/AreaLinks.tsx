@@ -7,6 +7,7 @@ import {
   Inbox,
   LayoutDashboard,
   QrCode,
+  Settings,
   ShieldCheck,
   UserPlus,
   Users,
@@ -55,6 +56,7 @@ export function AreaLinks(): ReactElement {
       <AreaLink to="/members" label="Members" icon={Users} />
       <AreaLink to="/join-code" label="Join code" icon={QrCode} />
       <AreaLink to="/staff" label="Staff" icon={ShieldCheck} />
+      <AreaLink to="/settings" label="Settings" icon={Settings} />
     </nav>
   );
 }
