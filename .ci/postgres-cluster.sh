@@ -8,18 +8,10 @@ run_as_cluster_owner() (
   if ((EUID == 0)); then setpriv --reuid postgres --regid postgres --init-groups "$@"; else "$@"; fi
 )
 
-find_free_port() {
-  node -e '
-    const server = net.createServer().listen(0, "127.0.0.1", () => {
-      console.log(String(server.address().port));
-      server.close();
-    });'
-}
-
 # Exports DATABASE_URL.
 start_cluster() {
   local port
-  port=$(find_free_port)
+  port=$(find_free_ports 1)
   # Not TMPDIR, which the postgres user may be unable to enter.
   cluster_directory=$(mktemp -d /tmp/berthbook-postgres.XXXXXX)
   if ((EUID == 0)); then chown postgres "$cluster_directory"; fi

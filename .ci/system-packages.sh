@@ -9,17 +9,21 @@ install_debian_package() {
   run_as_root env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq "$1"
 }
 
+add_conda_package_to_path() {
+  local package_spec=$1 program=$2
+  local install_directory="${XDG_CACHE_HOME:-$HOME/.cache}/berthbook/${package_spec/=/-}"
+  if [[ ! -x $install_directory/bin/$program ]]; then
+    micromamba create -y -q -p "$install_directory" -c conda-forge "$package_spec"
+  fi
+  export PATH="$install_directory/bin:$PATH"
+}
+
 ensure_node() {
-  local required_major installed_major install_directory
+  local required_major installed_major
   required_major=$(<.nvmrc)
   installed_major=$(node -p 'process.versions.node.split(".")[0]' 2>/dev/null || echo 0)
   if ((installed_major >= required_major)); then return; fi
-
-  install_directory="${XDG_CACHE_HOME:-$HOME/.cache}/berthbook/node-$required_major"
-  if [[ ! -x $install_directory/bin/node ]]; then
-    micromamba create -y -q -p "$install_directory" -c conda-forge "nodejs=$required_major"
-  fi
-  export PATH="$install_directory/bin:$PATH"
+  add_conda_package_to_path "nodejs=$required_major" node
 }
 
 # Debian installs the server programs outside PATH.
@@ -35,4 +39,8 @@ ensure_postgres() {
 
 ensure_chromium() {
   command -v "${CHROMIUM_PATH:-chromium}" >/dev/null || install_debian_package chromium
+}
+
+ensure_seaweedfs() {
+  command -v weed >/dev/null || add_conda_package_to_path seaweedfs weed
 }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createDiskStorage } from '@berthbook/server/adapters/storage/disk-storage';
+import { createStorage } from '@berthbook/server/adapters/storage/configured-storage';
 import { startServer, type RunningServer } from '@berthbook/server/server';
 import type { Settings } from '@berthbook/server/settings';
 import getPort from 'get-port';
@@ -22,7 +22,7 @@ async function startApiServer(settings: Settings, pushRelay: PushRelay): Promise
   const apiServer: Promise<RunningServer> = startServer(
     { ...settings, HOST: '127.0.0.1', PORT: 0 },
     {
-      storage: createDiskStorage(settings.STORAGE_DIR),
+      storage: createStorage(settings),
       mailer,
       pushSenders: pushRelay.senders,
       logger: pino({ level: 'warn' }),

@@ -1,9 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import { SECURITY_SCHEMES } from './core/access';
 import { ApiError } from './core/api-error';
+import { createAddressResolver } from './core/http/client-address';
 import { createErrorHandler } from './core/http/error-handler';
 import { limitJsonBody, setApiHeaders } from './core/http/middleware';
 import { rejectForeignWrites } from './core/http/origin';
+import { logRequests } from './core/http/request-log';
 import { createRouter, type Router } from './core/http/router';
 import { createWebAppRoutes } from './core/http/web-app';
 import type { Services } from './core/services';
@@ -54,11 +56,14 @@ const ROUTE_FACTORIES = [
   createHealthRoutes,
 ];
 
-export function createApp(services: Services): Router {
+export function createApp(services: Services, trustedProxies?: string[]): Router {
+  const resolveAddress = createAddressResolver(trustedProxies);
   const app = createRouter();
   app.onError(createErrorHandler(services.logger));
+  app.use(logRequests(services.logger));
   app.use('/api/*', setApiHeaders, limitJsonBody, (c, next) => {
     c.set('sessionStore', services.sessionStore);
+    c.set('resolveAddress', resolveAddress);
     return next();
   });
   app.use('/api/company/*', rejectForeignWrites(services.publicUrl));

@@ -1,12 +1,19 @@
+import { once } from 'node:events';
+import { request as createRequest } from 'node:http';
 import { LIMITS } from '@berthbook/domain/limits';
 import { expect, test } from 'vitest';
 import { buildErrorResponse } from '../test-support/test-client';
 import { createTestDatabase } from '../test-support/test-database';
-import { setUpTestServer, startTestServer } from '../test-support/test-server';
+import { buildRegistration, setUpTestServer, startTestServer } from '../test-support/test-server';
 
-const { anonymous, database, logLines, registerSeafarer } = await setUpTestServer();
+const { anonymous, database, databaseUrl, logLines, registerSeafarer } = await setUpTestServer();
 const seafarer = await registerSeafarer();
-const API_HEADERS = { 'berthbook-api': '1', 'cache-control': 'no-store' };
+const SECURITY_HEADERS = {
+  'content-security-policy': expect.stringContaining("default-src 'none'; script-src 'self';"),
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+const API_HEADERS = { ...SECURITY_HEADERS, 'berthbook-api': '1', 'cache-control': 'no-store' };
 
 test.each([
   ['/api/health', 200],
@@ -16,6 +23,10 @@ test.each([
   ['/api/unknown', 404],
 ])('answers %s with %i and the API headers', async (path, status) => {
   expect(await seafarer.get(path)).toMatchObject({ status, headers: API_HEADERS });
+});
+
+test.each(['/', '/company', '/missing.js'])('answers %s with the security headers', async (path) => {
+  expect((await anonymous.get(path)).headers).toMatchObject(SECURITY_HEADERS);
 });
 
 test('answers an unchanged list with 304 and the API headers', async () => {
@@ -57,6 +68,20 @@ test('recovers after its database connections are terminated', async () => {
     select pg_terminate_backend(pid, 5000) from pg_stat_activity
     where datname = current_database() and pid <> pg_backend_pid()`);
   await expect.poll(() => anonymous.get('/api/health'), { timeout: 30_000 }).toMatchObject({ status: 200 });
+});
+
+test('finishes a request that is in flight at shutdown', async () => {
+  const server = await startTestServer(databaseUrl);
+  const request = createRequest(`${server.url}/api/auth/register`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', Expect: '100-continue', Connection: 'close' },
+  });
+  await once(request, 'continue');
+  const shutdown = server.close();
+  const [response] = await once(request.end(JSON.stringify(buildRegistration())), 'response');
+  response.resume();
+  await shutdown;
+  expect(response.statusCode).toBe(201);
 });
 
 test('migrates an empty database when two servers start at once', async ({ onTestFinished }) => {

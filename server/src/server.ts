@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app';
 import { startSweeper } from './core/files/sweeper';
+import { setSecurityHeaders } from './core/http/security-headers';
 import { createMailQueue, startMailWorker } from './core/mail-queue';
 import type { Realtime } from './core/realtime/realtime';
 import { createServices, type Adapters, type Services } from './core/services';
@@ -38,10 +39,13 @@ async function closeHttpServer(httpServer: Server, realtime: Realtime): Promise<
 export async function startServer(settings: Settings, adapters: Adapters): Promise<RunningServer> {
   const services = createServices(settings, adapters);
   const { database, taskQueue, pushQueue, realtime } = services;
-  const app = createApp(services);
+  const app = createApp(services, settings.TRUSTED_PROXY);
   const handleRequest = getRequestListener(app.fetch);
   const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS });
-  httpServer.on('request', (request, response) => void handleRequest(request, response));
+  httpServer.on('request', (request, response) => {
+    setSecurityHeaders(response);
+    void handleRequest(request, response);
+  });
   httpServer.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
 
   try {

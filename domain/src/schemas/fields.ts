@@ -4,6 +4,9 @@ import { isIsoDate } from '../dates/iso-date';
 import { ERROR_MESSAGES } from '../errors';
 import { LIMITS } from '../limits';
 
+// Zod compiles parsers with `new Function`, which the Content Security Policy forbids in a browser.
+z.config({ jitless: 'document' in globalThis });
+
 // PostgreSQL rejects NUL, and an unpaired surrogate has no UTF-8 encoding.
 const UNSTORABLE_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 const GROUPED_INTEGER_PATTERN = /^(\d+|[1-9]\d{0,2}([\s,.']\d{3})+)$/;

@@ -2,6 +2,8 @@ import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { Logger } from 'pino';
 import { ApiError, toErrorBody } from '../api-error';
+import { describeRequest } from './request-log';
+import type { RouterEnv } from './router';
 
 function toApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
@@ -10,11 +12,10 @@ function toApiError(error: Error): ApiError {
   return new ApiError('internal_error');
 }
 
-export function createErrorHandler(logger: Logger): ErrorHandler {
+export function createErrorHandler(logger: Logger): ErrorHandler<RouterEnv> {
   return (error, c) => {
     const apiError = toApiError(error);
-    if (apiError.status >= 500)
-      logger.error({ err: error, method: c.req.method, path: c.req.path }, 'Request failed');
+    if (apiError.status >= 500) logger.error({ err: error, ...describeRequest(c) }, 'Request failed');
     return c.json(toErrorBody(apiError), apiError.status);
   };
 }

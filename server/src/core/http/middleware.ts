@@ -12,7 +12,6 @@ const API_MARKER_HEADER = 'Berthbook-Api';
 export const setApiHeaders = createMiddleware((c, next) => {
   c.header(API_MARKER_HEADER, '1');
   c.header('Cache-Control', 'no-store');
-  c.header('X-Content-Type-Options', 'nosniff');
   return next();
 });
 

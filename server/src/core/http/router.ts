@@ -2,8 +2,14 @@ import type { HttpBindings } from '@hono/node-server';
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { ApiError, createValidationError } from '../api-error';
 import type { SessionStore } from '../auth/session-store';
+import type { AddressResolver } from './client-address';
 
-export type Router = OpenAPIHono<{ Bindings: HttpBindings; Variables: { sessionStore: SessionStore } }>;
+export interface RouterEnv {
+  Bindings: HttpBindings;
+  Variables: { sessionStore: SessionStore; resolveAddress: AddressResolver; requestId: string };
+}
+
+export type Router = OpenAPIHono<RouterEnv>;
 
 export function createRouter(): Router {
   return new OpenAPIHono({

@@ -1,0 +1,34 @@
+import type { ServerResponse } from 'node:http';
+
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'none'",
+  "script-src 'self'",
+  // react-native-web and Radix inject style elements at run time.
+  "style-src 'self' 'unsafe-inline'",
+  // Scans on the device are blob: URLs, and the join code's QR image is a data: URL.
+  "img-src 'self' blob: data:",
+  // 'self' also matches the origin's WebSocket.
+  "connect-src 'self' blob:",
+  // A framed PDF is under this policy too, and the browser's viewer is an embedded object.
+  "frame-src 'self' blob:",
+  "object-src 'self' blob:",
+  "frame-ancestors 'self'",
+  "font-src 'self'",
+  "manifest-src 'self'",
+  "worker-src 'self'",
+  "form-action 'self'",
+  "base-uri 'none'",
+].join('; ');
+
+const SECURITY_HEADERS = new Map([
+  ['Content-Security-Policy', CONTENT_SECURITY_POLICY],
+  // Browsers ignore this header over plain HTTP, so it does not affect loopback.
+  ['Strict-Transport-Security', 'max-age=31536000; includeSubDomains'],
+  ['Referrer-Policy', 'same-origin'],
+  ['X-Content-Type-Options', 'nosniff'],
+]);
+
+/** Uses Node's response, so that the headers survive a handler that builds its own `Response`. */
+export function setSecurityHeaders(response: ServerResponse): void {
+  response.setHeaders(SECURITY_HEADERS);
+}
