@@ -1,1 +1,25 @@
-export const translation = {};
+import { account } from './account';
+import { assignments } from './assignments';
+import { common } from './common';
+import { documents } from './documents';
+import { errors } from './errors';
+import { hiring } from './hiring';
+import { messages } from './messages';
+import { profile } from './profile';
+import { reference } from './reference';
+import { reminders } from './reminders';
+import { scanner } from './scanner';
+
+export const translation = {
+  ...common,
+  ...errors,
+  ...account,
+  ...profile,
+  ...documents,
+  ...scanner,
+  ...reminders,
+  ...assignments,
+  ...hiring,
+  ...messages,
+  ...reference,
+};

@@ -1,0 +1,71 @@
+export const account = {
+  auth: {
+    tagline: 'Ang iyong mga papeles, sea time at susunod na barko, sa iisang lugar.',
+    signIn: 'Mag-sign in',
+    email: 'E-mail',
+    password: 'Password',
+    passwordHint: 'Hindi bababa sa {{length}} character.',
+    ownDevice: 'Sarili kong device ito',
+    ownDeviceHint:
+      'Manatiling naka-sign in at itabi rito ang mga papeles para magamit offline. Huwag i-on sa computer ng barko.',
+    registerPrompt: 'Bago sa Berthbook? Libre ito para sa mga marino.',
+    register: 'Magrehistro',
+    acceptTerms: 'Tinatanggap ko ang mga tuntunin ng paggamit at ang abiso sa privacy',
+    createAccount: 'Gumawa ng account',
+    backToSignIn: 'Bumalik sa sign in',
+    companyPortal: 'Kailangan ng crew? Buksan ang company portal',
+    continueAfterSignIn: 'Mag-sign in o magrehistro, at dadalhin ka namin sa kumpanyang nag-imbita sa iyo.',
+    sessionExpired: 'Na-sign out ka. Mag-sign in ulit para magpatuloy.',
+    signOut: 'Mag-sign out',
+    signOutTitle: 'Mag-sign out?',
+    signOutMessage:
+      'Mananatili sa account mo ang iyong mga record at aalisin ang mga ito sa device na ito. Kailangan ng koneksyon para makapag-sign in ulit.',
+  },
+  account: {
+    forgotPassword: 'Nakalimutan ang password',
+    resetIntroduction:
+      'Ilagay ang iyong e-mail address, at padadalhan ka namin ng code para makagawa ng bagong password.',
+    sendCode: 'Ipadala ang code',
+    sendNewCode: 'Magpadala ng bagong code',
+    codeSent: 'Naipadala ang code',
+    resetCodeSent: 'Kung may account ang {{email}}, may darating na code roon.',
+    code: 'Code',
+    codeHint: 'Isang beses lang magagamit, sa loob ng {{minutes}} minuto.',
+    documentNumber: 'Numero ng dokumento',
+    currentPassword: 'Kasalukuyang password',
+    newPassword: 'Bagong password',
+    changePassword: 'Palitan ang password',
+    passwordChanged: 'Napalitan ang password',
+    otherDevicesSignOut: 'Masa-sign out ang iba mo pang device.',
+    changeEmail: 'Palitan ang e-mail',
+    newEmail: 'Bagong e-mail',
+    confirmEmail: 'I-confirm ang e-mail',
+    emailConfirmed: 'Na-confirm ang e-mail',
+    confirmPrompt:
+      'Sa iyo ba ang {{email}}? I-confirm ito para matanggap mo ang mga paalala at pag-reset ng password.',
+    confirmIntroduction: 'Ilagay ang code na ipinadala namin sa {{email}}.',
+  },
+  privacy: {
+    section: 'Ang iyong data',
+    download: 'I-download ang data ko',
+    requestDeletion: 'Ipabura ang data',
+    confirmDeletion: 'Burahin ang data ko',
+    deletionExplanation:
+      'Masa-sign out ka sa lahat ng device, agad na mawawalan ng access ang mga kumpanya, at mawawala ang mga scan na hindi pa naipapadala. Pagkalipas ng {{days}} araw, tuluyang buburahin ang iyong mga record at scan. Makakansela ang request kapag nag-sign in ka bago iyon.',
+    deletionRequested:
+      'Kumpirmado ang request mo sa pagbura. Buburahin ang data mo pagkalipas ng {{days}} araw maliban kung mag-sign in ka ulit.',
+    deletionCancelled: 'Maligayang pagbabalik. Kinansela ang request mo sa pagbura.',
+  },
+  settings: {
+    language: 'Wika',
+    notifications: 'Mga notification',
+    notificationsSwitch: 'Abisuhan ako',
+    notificationsHint:
+      'Mga paalala sa expiry sa device na ito at sa e-mail, at notification para sa bagong mensahe.',
+    appearanceSection: 'Hitsura',
+    theme: 'Tema',
+    themes: { system: 'Auto', light: 'Light', dark: 'Dark' },
+    dataUseSection: 'Paggamit ng data',
+    signInSection: 'Ang iyong sign-in',
+  },
+};

@@ -1,0 +1,71 @@
+export const account = {
+  auth: {
+    tagline: 'Dokumen, masa layar, dan kapal Anda berikutnya, di satu tempat.',
+    signIn: 'Masuk',
+    email: 'Email',
+    password: 'Kata sandi',
+    passwordHint: 'Minimal {{length}} karakter.',
+    ownDevice: 'Ini perangkat saya sendiri',
+    ownDeviceHint:
+      'Tetap masuk dan simpan dokumen di sini untuk dipakai offline. Jangan aktifkan di komputer kapal.',
+    registerPrompt: 'Baru di Berthbook? Gratis untuk pelaut.',
+    register: 'Daftar',
+    acceptTerms: 'Saya menyetujui syarat penggunaan dan kebijakan privasi',
+    createAccount: 'Buat akun',
+    backToSignIn: 'Kembali ke halaman masuk',
+    companyPortal: 'Mencari kru? Buka portal perusahaan',
+    continueAfterSignIn: 'Masuk atau daftar, lalu kami arahkan Anda ke perusahaan yang mengundang.',
+    sessionExpired: 'Sesi Anda telah berakhir. Masuk lagi untuk melanjutkan.',
+    signOut: 'Keluar',
+    signOutTitle: 'Keluar?',
+    signOutMessage:
+      'Data tetap tersimpan di akun Anda dan dihapus dari perangkat ini. Anda perlu koneksi untuk masuk lagi.',
+  },
+  account: {
+    forgotPassword: 'Lupa kata sandi',
+    resetIntroduction:
+      'Masukkan alamat email Anda, dan kami akan mengirim kode untuk membuat kata sandi baru.',
+    sendCode: 'Kirim kode',
+    sendNewCode: 'Kirim kode baru',
+    codeSent: 'Kode terkirim',
+    resetCodeSent: 'Jika {{email}} terdaftar, kode sedang dikirim ke sana.',
+    code: 'Kode',
+    codeHint: 'Berlaku sekali, selama {{minutes}} menit.',
+    documentNumber: 'Nomor dokumen',
+    currentPassword: 'Kata sandi saat ini',
+    newPassword: 'Kata sandi baru',
+    changePassword: 'Ubah kata sandi',
+    passwordChanged: 'Kata sandi diubah',
+    otherDevicesSignOut: 'Anda akan dikeluarkan dari perangkat lain.',
+    changeEmail: 'Ubah email',
+    newEmail: 'Email baru',
+    confirmEmail: 'Konfirmasi email',
+    emailConfirmed: 'Email dikonfirmasi',
+    confirmPrompt:
+      'Apakah {{email}} alamat Anda? Konfirmasikan agar pengingat dan kode reset kata sandi sampai kepada Anda.',
+    confirmIntroduction: 'Masukkan kode yang kami kirim ke {{email}}.',
+  },
+  privacy: {
+    section: 'Data Anda',
+    download: 'Unduh data saya',
+    requestDeletion: 'Minta hapus data',
+    confirmDeletion: 'Hapus data saya',
+    deletionExplanation:
+      'Anda dikeluarkan dari semua perangkat, perusahaan langsung kehilangan akses, dan scan yang belum terkirim akan hilang. Setelah {{days}} hari, data dan scan Anda dihapus permanen. Masuk sebelum itu akan membatalkan permintaan ini.',
+    deletionRequested:
+      'Permintaan penghapusan diterima. Data Anda akan dihapus setelah {{days}} hari, kecuali Anda masuk lagi.',
+    deletionCancelled: 'Selamat datang kembali. Permintaan penghapusan Anda dibatalkan.',
+  },
+  settings: {
+    language: 'Bahasa',
+    notifications: 'Notifikasi',
+    notificationsSwitch: 'Beri tahu saya',
+    notificationsHint:
+      'Pengingat masa berlaku di perangkat ini dan lewat email, serta notifikasi pesan baru.',
+    appearanceSection: 'Tampilan',
+    theme: 'Tema',
+    themes: { system: 'Otomatis', light: 'Terang', dark: 'Gelap' },
+    dataUseSection: 'Penggunaan data',
+    signInSection: 'Info masuk Anda',
+  },
+};

@@ -1,0 +1,88 @@
+export const hiring = {
+  accounts: {
+    add: 'Tambah akun',
+    enterCode: 'Masukkan kode gabung',
+    emptyTitle: 'Gabung dengan perusahaan Anda',
+    emptyMessage:
+      'Minta kode gabung dari kantor crewing Anda. Anda bisa melihat lowongannya, dan mereka selalu melihat dokumen terbaru Anda.',
+    status: { active: 'Aktif', pending: 'Menunggu', left: 'Keluar' },
+    defaultHint:
+      'Akun bawaan Anda. Akun ini menampilkan lowongan komunitas, dan tidak ada yang bisa membaca data Anda melaluinya.',
+    explanations: {
+      active: 'Perusahaan ini melihat profil, dokumen, dan riwayat berlayar terbaru Anda.',
+      pending: 'Menunggu perusahaan. Saat ini mereka hanya melihat nama dan alamat email Anda.',
+      leave: 'Anda sudah keluar. Perusahaan ini tidak bisa lagi melihat data Anda.',
+      decline: 'Perusahaan menolak permintaan Anda dan tidak bisa melihat data Anda.',
+      remove: 'Perusahaan mengakhiri keanggotaan Anda dan tidak bisa lagi melihat data Anda.',
+      lapse:
+        'Lamaran terakhir Anda di sini sudah berakhir, jadi perusahaan ini tidak bisa lagi melihat data Anda.',
+    },
+    joinCode: 'Kode gabung',
+    joinCodeHint: 'Ketik kode atau tempel tautan perusahaan.',
+    findCompany: 'Cari perusahaan',
+    confirmTitle: 'Minta bergabung dengan {{accountName}}?',
+    requestDisclosure:
+      'Permintaan ini memperlihatkan nama Anda dan {{email}} kepada perusahaan. Setelah Anda diterima, mereka juga melihat profil, dokumen, dan riwayat berlayar Anda sampai Anda keluar.',
+    sendRequest: 'Kirim permintaan',
+    requestSent: 'Permintaan terkirim',
+    leave: {
+      action: 'Tinggalkan',
+      title: 'Tinggalkan {{accountName}}?',
+      message:
+        'Perusahaan langsung kehilangan akses ke profil, dokumen, dan riwayat berlayar Anda. Lowongannya tidak tampil lagi, lamaran aktif Anda di sana ditarik, dan percakapan dengannya hanya bisa dibaca.',
+    },
+    withdraw: {
+      action: 'Tarik permintaan',
+      title: 'Tarik permintaan Anda ke {{accountName}}?',
+      message:
+        'Lamaran aktif di sana ikut ditarik, dan lowongannya disembunyikan. Anda bisa meminta lagi dengan kode gabungnya.',
+    },
+  },
+  jobs: {
+    emptyTitle: 'Belum ada lowongan',
+    emptyMessage: 'Lowongan dari komunitas dan dari perusahaan tempat Anda bergabung muncul di sini.',
+    noMatchTitle: 'Tidak ada lowongan yang cocok',
+    noMatchMessage: 'Saat ini tidak ada lowongan untuk jabatan dan jenis kapal ini.',
+    clearFilters: 'Hapus filter',
+    anyRank: 'Semua',
+    anyVessel: 'Semua',
+    detailTitle: 'Lowongan',
+    community: 'Komunitas',
+    closed: 'Ditutup',
+    joinsOn: 'Naik {{date}}',
+    pay: '{{currency}} {{amount, number}}',
+    joiningDate: 'Tanggal naik',
+    duration: 'Lama kontrak',
+    joiningPort: 'Pelabuhan naik',
+    monthlyPay: 'Gaji bulanan',
+    toBeAgreed: 'Sesuai kesepakatan',
+    noFees: 'Melamar itu gratis. Tidak seorang pun boleh meminta biaya untuk pekerjaan ini.',
+    apply: 'Lamar dengan profil',
+    applied: 'Sudah melamar',
+  },
+  applications: {
+    title: 'Lamaran saya',
+    emptyTitle: 'Belum ada lamaran',
+    emptyMessage: 'Lamar dengan profil Anda, lalu pantau setiap lamaran di sini.',
+    browseJobs: 'Lihat lowongan',
+    sentAt: 'Dikirim {{time}}',
+    status: {
+      submitted: 'Terkirim',
+      viewed: 'Dilihat',
+      shortlisted: 'Kandidat',
+      rejected: 'Ditolak',
+      withdrawn: 'Ditarik',
+    },
+    confirmTitle: 'Lamar {{jobTitle}}?',
+    sharedWithMember: '{{accountName}} akan meninjau:',
+    sharedOnAdmission:
+      'Ini juga mengirim permintaan bergabung ke {{accountName}}, berisi nama dan alamat email Anda. Jika permintaan diterima, mereka bisa meninjau data berikut sampai lamaran Anda berakhir:',
+    sharedProfile: 'Profil Anda, termasuk kontak dan keluarga terdekat',
+    sharedDocuments_other: '{{count}} dokumen beserta scan-nya',
+    sharedAssignments_other: '{{count}} penugasan dan masa layar Anda',
+    send: 'Kirim lamaran',
+    withdraw: 'Tarik',
+    withdrawTitle: 'Tarik lamaran ini?',
+    withdrawMessage: 'Setelah ini Anda tidak bisa melamar {{jobTitle}} lagi.',
+  },
+};

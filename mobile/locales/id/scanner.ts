@@ -1,0 +1,45 @@
+export const scanner = {
+  scanner: {
+    title: 'Scan halaman',
+    hint: 'Posisikan halaman di dalam bingkai',
+    pagesAdded_other: '{{count}} halaman ditambahkan. Siap untuk berikutnya.',
+    takePhoto: 'Ambil foto',
+    torch: 'Senter',
+    chooseGallery: 'Pilih dari galeri',
+    openSettings: 'Buka pengaturan',
+    deniedTitle: 'Akses kamera nonaktif',
+    deniedMessage: 'Berthbook perlu kamera untuk memotret dokumen Anda. Izinkan di pengaturan ponsel Anda.',
+    deniedBrowserMessage:
+      'Berthbook perlu kamera untuk memotret dokumen Anda. Tekan ikon di samping alamat pada browser, izinkan kamera, lalu coba lagi.',
+    unavailableTitle: 'Kamera tidak tersedia',
+    unavailableMessage: 'Perangkat ini tidak punya kamera, atau kamera sedang dipakai aplikasi lain.',
+    reviewTitle: 'Periksa foto',
+    reviewHint: 'Geser sudut untuk memotong',
+    photo: 'Foto halaman',
+    retake: 'Ulangi',
+    rotate: 'Putar',
+    usePhoto: 'Pakai foto',
+    addPage: 'Tambah halaman',
+    corners: {
+      topLeft: 'Sudut potong kiri atas',
+      topRight: 'Sudut potong kanan atas',
+      bottomLeft: 'Sudut potong kiri bawah',
+      bottomRight: 'Sudut potong kanan bawah',
+    },
+    move: { up: 'Geser ke atas', down: 'Geser ke bawah', left: 'Geser ke kiri', right: 'Geser ke kanan' },
+  },
+  viewer: {
+    position: 'Halaman {{number}} dari {{total}}',
+    pageFileName: '{{title}} halaman {{number}}',
+    previous: 'Halaman sebelumnya',
+    next: 'Halaman berikutnya',
+    share: 'Bagikan',
+    zoomIn: 'Perbesar',
+    zoomOut: 'Perkecil',
+    decodeFailed:
+      'File ini mungkin rusak atau dilindungi kata sandi. Gunakan Bagikan untuk membukanya di aplikasi lain.',
+    heicTitle: 'Belum ada pratinjau',
+    heicMessage:
+      'Browser ini tidak bisa menampilkan foto HEIC. Halaman akan muncul di sini setelah tersinkron.',
+  },
+};
