@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Context, MiddlewareHandler } from 'hono';
-import { routePath } from 'hono/route';
+import { matchedRoutes } from 'hono/route';
 import type { Logger } from 'pino';
 import type { RouterEnv } from './router';
 
 /** Has the route's pattern instead of the URL, whose path and query can hold codes and personal data. */
 export function describeRequest(c: Context<RouterEnv>): Record<string, string> {
-  return { requestId: c.get('requestId'), method: c.req.method, route: routePath(c) };
+  // Shared middleware is registered under the method ALL.
+  const route = matchedRoutes(c).find(({ method }) => method !== 'ALL')?.path ?? '/*';
+  return { requestId: c.get('requestId'), method: c.req.method, route };
 }
 
 export function logRequests(logger: Logger): MiddlewareHandler<RouterEnv> {
