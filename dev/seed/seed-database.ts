@@ -4,6 +4,8 @@ import { createSeafarerApi, type SeafarerApi } from '@berthbook/client/seafarer/
 import { toIsoDate, type IsoDate } from '@berthbook/domain/dates/iso-date';
 import type { Company } from '@berthbook/domain/schemas/company';
 import type { DocumentFields } from '@berthbook/domain/schemas/document';
+import { updateUser } from '@berthbook/server/core/auth/users';
+import type { Services } from '@berthbook/server/core/services';
 import type { RunningServer } from '@berthbook/server/server';
 import { buildAssignments, buildDocuments, buildProfile, SEAFARER_NAME } from './seafarer-career';
 import { seedHiring } from './seed-hiring';
@@ -48,11 +50,22 @@ async function seedCareer(api: SeafarerApi, today: IsoDate): Promise<void> {
   ]);
 }
 
+/** The visitor stays unconfirmed, as after a real registration. */
+async function confirmSeededAddresses({ database }: Services): Promise<void> {
+  const seededUsers = await database.query.users.findMany({
+    where: ({ email }, { ne }) => ne(email, VISITOR_LOGIN.email),
+  });
+  for (const { id, createdAt } of seededUsers)
+    await updateUser(database, id, { emailConfirmedAt: createdAt });
+}
+
 /** Returns the seeded companies. Skips what already exists, so edits made during development survive a restart. */
 export async function seedDatabase({ url, services }: RunningServer): Promise<Company[]> {
   const today = toIsoDate(new Date());
   await registerNewUser(url, 'Noel Newcomer', VISITOR_LOGIN);
   const seafarerApi = await registerNewUser(url, SEAFARER_NAME, SEAFARER_LOGIN);
   if (seafarerApi) await seedCareer(seafarerApi, today);
-  return seedHiring(services, today);
+  const companies = await seedHiring(services, today);
+  if (seafarerApi) await confirmSeededAddresses(services);
+  return companies;
 }

@@ -28,7 +28,8 @@ export async function seedMessages(services: Services, today: IsoDate): Promise<
   const { storeAttachment } = createInboxOperations(services);
 
   async function getStaff(login: TestLogin): Promise<StaffSession> {
-    const staff = await services.sessionStore.findStaff((await logInStaff(login, SEED_CLIENT_ADDRESS)).id);
+    const { user } = await logInStaff(login, SEED_CLIENT_ADDRESS);
+    const staff = await services.sessionStore.findStaff(user.id);
     if (!staff) throw new Error(`${login.email} is not a staff member`);
     return staff;
   }

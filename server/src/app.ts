@@ -25,16 +25,22 @@ import { createCompanyMembershipRoutes } from './features/memberships/company-ro
 import { createMembershipRoutes } from './features/memberships/routes';
 import { createInboxRoutes } from './features/messages/company-routes';
 import { createMessageRoutes } from './features/messages/routes';
+import { createPrivacyRoutes } from './features/privacy/routes';
 import { createProfileRoutes } from './features/profile/routes';
 import { createStaffInvitationRoutes } from './features/staff/invitation-routes';
 import { createStaffRoutes } from './features/staff/routes';
 import { createUploadRoutes } from './features/uploads/routes';
+import { createPasswordResetRoutes } from './features/users/reset-routes';
+import { createUserRoutes } from './features/users/routes';
 
 const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 const PORTAL_DIRECTORY = fileURLToPath(new URL('../../portal/dist', import.meta.url));
 
 const ROUTE_FACTORIES = [
   createAuthRoutes,
+  createPasswordResetRoutes,
+  createUserRoutes,
+  createPrivacyRoutes,
   createProfileRoutes,
   createDocumentRoutes,
   createUploadRoutes,

@@ -10,6 +10,7 @@ import type { Realtime } from './core/realtime/realtime';
 import { createServices, type Adapters, type Services } from './core/services';
 import { migrateDatabase, type Database } from './db/database';
 import { createSendOperations } from './features/messages/send-operations';
+import { startScheduledTasks } from './features/scheduled-tasks/schedule';
 import type { Settings } from './settings';
 
 // A 10 MiB upload takes 22 minutes at 64 kbit/s; Node's default allows 5.
@@ -54,6 +55,7 @@ export async function startServer(settings: Settings, adapters: Adapters): Promi
     await createMailQueue(taskQueue);
     await startMailWorker(services, adapters.mailer);
     await pushQueue.startWorker();
+    await startScheduledTasks(services);
     await realtime.start(httpServer, createSendOperations(services).sendToThread);
     await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   } catch (error) {

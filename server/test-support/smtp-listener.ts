@@ -16,6 +16,8 @@ export interface SmtpListener {
   port: number;
   /** Resolves with the newest mail to `to` whose subject or text matches `pattern`, waiting if there is none. */
   waitForMail: (to: string, pattern?: RegExp | string) => Promise<ReceivedMail>;
+  /** Newest first. */
+  listMails: (to: string) => ReceivedMail[];
   close: () => Promise<void>;
 }
 
@@ -40,16 +42,19 @@ export async function startSmtpListener(requestedPort = 0): Promise<SmtpListener
   await once(smtpServer.listen(requestedPort, '127.0.0.1'), 'listening');
   const { port } = smtpServer.server.address() as AddressInfo;
 
+  function listMails(to: string): ReceivedMail[] {
+    return mails.filter(({ recipients }) => recipients.includes(to));
+  }
+
   return {
     url: `smtp://127.0.0.1:${port}`,
     port,
+    listMails,
 
     async waitForMail(to, pattern = '') {
       const signal = AbortSignal.timeout(MAIL_TIMEOUT_MS);
       for (;;) {
-        const mail = mails.find(
-          ({ recipients, subject, text }) => recipients.includes(to) && `${subject}\n${text}`.match(pattern),
-        );
+        const mail = listMails(to).find(({ subject, text }) => `${subject}\n${text}`.match(pattern));
         if (mail) return mail;
         await once(events, 'mail', { signal }).catch(() => {
           throw new Error(`No mail to ${to} matched "${pattern}" within ${MAIL_TIMEOUT_MS} ms`);

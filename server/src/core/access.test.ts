@@ -9,11 +9,15 @@ const accessCases = Object.values(
   import.meta.glob('../../test-support/access/cases/*.ts', { eager: true, import: 'ACCESS_CASES' }),
 ).flat();
 
-function sendAccessRequest(client, route, { params, json, init } = {}) {
+function sendAccessRequest(client, route, { params, query, json, init } = {}) {
   const [method, pathTemplate] = route.split(' ');
   const path = pathTemplate.replaceAll(/{(\w+)}/g, (_match, name) => params[name]);
   const jsonInit = json && { headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(json) };
-  return client.sendRequest(path, { method, ...jsonInit, ...init });
+  return client.sendRequest(query ? `${path}?${new URLSearchParams(query)}` : path, {
+    method,
+    ...jsonInit,
+    ...init,
+  });
 }
 
 beforeEach(async () => {
@@ -44,7 +48,8 @@ test.each(accessCases.map((accessCase) => [accessCase.route, accessCase]))(
       );
       statuses[caller] = status;
       if (caller === 'owner' || caller === 'activeStaff') continue;
-      for (const value of scenario.privateValues) expect(JSON.stringify(body), caller).not.toContain(value);
+      const bodyText = Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
+      for (const value of scenario.privateValues) expect(bodyText, caller).not.toContain(value);
     }
     expect(statuses).toEqual(expected);
   },

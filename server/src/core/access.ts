@@ -1,12 +1,12 @@
 import type { User } from '@berthbook/domain/schemas/auth';
 import type { Company, StaffSession } from '@berthbook/domain/schemas/company';
 import { and, eq, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import type { Context } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 import { createMiddleware } from 'hono/factory';
 import { parse as parseCookies } from 'hono/utils/cookie';
 import type { Socket } from 'socket.io';
 import type { QueryExecutor } from '../db/database';
-import { accounts, memberships, messages, threads, users, type FileRow } from '../db/schema';
+import { accounts, memberships, messages, threads, users, type FileRow, type UserKind } from '../db/schema';
 import { ApiError } from './api-error';
 import type { ActiveSession, SessionStore } from './auth/session-store';
 import { STAFF_COOKIE_NAME } from './auth/staff-cookie';
@@ -38,12 +38,12 @@ async function authenticateSeafarer(token: unknown, sessionStore: SessionStore):
 async function authenticateStaff(
   cookieHeader: string | undefined,
   sessionStore: SessionStore,
-): Promise<{ id: string; staff: StaffSession }> {
+): Promise<ActiveSession & { staff: StaffSession }> {
   const token = parseCookies(cookieHeader ?? '', STAFF_COOKIE_NAME)[STAFF_COOKIE_NAME];
   const session = token && (await sessionStore.findSession(token, 'staff'));
   const staff = session && (await sessionStore.findStaff(session.user.id));
   if (!session || !staff) throw new ApiError('unauthorized');
-  return { id: session.id, staff };
+  return { ...session, staff };
 }
 
 /** A token takes precedence over the cookie. Only the cookie needs the origin check, since a browser adds it unasked. */
@@ -103,6 +103,17 @@ const requireViewer = createMiddleware<AccessEnv<{ viewer: Viewer }>>(async (c, 
   await next();
 });
 
+function requireSession(kind: UserKind): MiddlewareHandler<AccessEnv<{ session: ActiveSession }>> {
+  return async (c, next) => {
+    const session =
+      kind === 'seafarer'
+        ? await authenticateSeafarer(getBearerToken(c), c.var.sessionStore)
+        : await authenticateStaff(c.req.header('Cookie'), c.var.sessionStore);
+    c.set('session', session);
+    await next();
+  };
+}
+
 export const SECURITY_SCHEMES = {
   seafarerToken: { type: 'http', scheme: 'bearer' },
   staffCookie: { type: 'apiKey', in: 'cookie', name: STAFF_COOKIE_NAME },
@@ -120,6 +131,12 @@ export const SEAFARER_OR_STAFF = {
   middleware: requireViewer,
   security: describeSecurity('seafarerToken', 'staffCookie'),
 };
+
+/** For routes that exist once for each kind of user. */
+export const USER_SCOPES = [
+  { kind: 'seafarer', pathPrefix: '', access: { ...SEAFARER_ONLY, middleware: requireSession('seafarer') } },
+  { kind: 'staff', pathPrefix: '/company', access: { ...STAFF_ONLY, middleware: requireSession('staff') } },
+] as const;
 
 /** A condition on `accounts`. */
 export const IS_APPROVED_COMPANY = sql`(${accounts.status} = 'approved' and not ${accounts.isDefault})`;

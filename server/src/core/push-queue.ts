@@ -1,10 +1,11 @@
+import type { Language } from '@berthbook/domain/languages';
 import { and, eq, sql } from 'drizzle-orm';
 import { fromDrizzle } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { PushSenders } from '../adapters/push/push-sender';
-import type { TaskQueue } from '../adapters/queue/task-queue';
+import { deleteUserTasks, type TaskQueue } from '../adapters/queue/task-queue';
 import type { Database, Transaction } from '../db/database';
-import { devices, sessions } from '../db/schema';
+import { devices, sessions, users } from '../db/schema';
 
 /** The suffix is the version of `QueuedPush`. */
 const QUEUE_NAME = 'push-v1';
@@ -14,7 +15,12 @@ const DELETE_AFTER_SECONDS = 60;
 /** A retry that falls due raises no NOTIFY, and pg-boss would find it only after 30 seconds. */
 const WORKER_OPTIONS = { notifyPollingIntervalSeconds: 5 };
 /** A push passes through Apple or Google and shows on a locked phone, so it never holds the message's text. */
-const PUSH_BODY = 'You have a new message.';
+const PUSH_BODIES: Record<Language, string> = {
+  en: 'You have a new message.',
+  fil: 'May bago kang mensahe.',
+  id: 'Anda memiliki pesan baru.',
+  uk: 'У вас нове повідомлення.',
+};
 
 interface PushRequest {
   userId: string;
@@ -23,7 +29,7 @@ interface PushRequest {
 }
 
 /** Names a session instead of a token, because the token can move to another user before delivery. */
-interface QueuedPush extends Omit<PushRequest, 'userId'> {
+interface QueuedPush extends PushRequest {
   sessionId: string;
 }
 
@@ -37,8 +43,9 @@ interface PushQueueDependencies {
 export interface PushQueue {
   /** Call it after `taskQueue` has started and before the first `enqueuePush`. */
   startWorker: () => Promise<void>;
-  /** Each of the user's devices gets one push, and only if `transaction` commits. */
+  /** Each of the user's devices gets one push, and only if `transaction` commits and notifications are enabled. */
   enqueuePush: (transaction: Transaction, request: PushRequest) => Promise<void>;
+  deleteUserPushes: (transaction: Transaction, userId: string) => Promise<void>;
 }
 
 export function createPushQueue({
@@ -53,9 +60,14 @@ export function createPushQueue({
     const sender = device && pushSenders[device.platform];
     if (!sender) return;
 
-    const { pushToken, platform } = device;
+    const { pushToken, platform, language } = device;
     try {
-      const result = await sender.sendPush({ pushToken, threadId, title: accountName, body: PUSH_BODY });
+      const result = await sender.sendPush({
+        pushToken,
+        threadId,
+        title: accountName,
+        body: PUSH_BODIES[language],
+      });
       if (result === 'accepted') return;
     } catch (error) {
       logger.warn({ err: error, platform }, 'Sending push failed');
@@ -79,15 +91,19 @@ export function createPushQueue({
       });
     },
 
+    deleteUserPushes: (transaction, userId) =>
+      deleteUserTasks(taskQueue, QUEUE_NAME, userId, { db: fromDrizzle(transaction, sql) }),
+
     async enqueuePush(transaction, { userId, threadId, accountName }) {
       const userDevices = await transaction
         .select({ sessionId: devices.sessionId, platform: devices.platform })
         .from(devices)
         .innerJoin(sessions, eq(sessions.id, devices.sessionId))
-        .where(eq(sessions.userId, userId));
+        .innerJoin(users, eq(users.id, sessions.userId))
+        .where(and(eq(sessions.userId, userId), eq(users.notificationsEnabled, true)));
       for (const { sessionId, platform } of userDevices) {
         if (!pushSenders[platform]) continue;
-        const push: QueuedPush = { sessionId, threadId, accountName };
+        const push: QueuedPush = { userId, sessionId, threadId, accountName };
         await taskQueue.send(QUEUE_NAME, push, { db: fromDrizzle(transaction, sql) });
       }
     },

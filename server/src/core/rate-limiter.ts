@@ -1,6 +1,6 @@
-import { getTableName } from 'drizzle-orm';
+import { getTableName, inArray, sql } from 'drizzle-orm';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import type { Database } from '../db/database';
+import type { Database, Transaction } from '../db/database';
 import { rateLimits } from '../db/schema';
 import { ApiError } from './api-error';
 import { computeSha256 } from './sha256';
@@ -12,6 +12,12 @@ export const RATE_LIMITS = {
   joinCodesPerAccount: { maxAttempts: 20, windowSeconds: 10 * 60 },
   joinCodesPerAddress: { maxAttempts: 2000, windowSeconds: 10 * 60 },
   staffInvitationsPerCompany: { maxAttempts: 20, windowSeconds: 10 * 60 },
+  resetRequestsPerAccount: { maxAttempts: 5, windowSeconds: 60 * 60 },
+  confirmationRequestsPerAccount: { maxAttempts: 5, windowSeconds: 60 * 60 },
+  // These span codes, so requesting new codes does not give unlimited guesses.
+  resetFailuresPerAccount: { maxAttempts: 20, windowSeconds: 24 * 60 * 60 },
+  confirmationFailuresPerAccount: { maxAttempts: 20, windowSeconds: 24 * 60 * 60 },
+  exportsPerAccount: { maxAttempts: 10, windowSeconds: 60 * 60 },
   messagesPerSender: { maxAttempts: 300, windowSeconds: 60 },
 } as const;
 
@@ -39,6 +45,12 @@ export function createRateLimiter(database: Database, name: keyof typeof RATE_LI
 export function createLocalRateLimiter(name: keyof typeof RATE_LIMITS): RateLimiter {
   const { maxAttempts, windowSeconds } = RATE_LIMITS[name];
   return adaptLimiter(new RateLimiterMemory({ points: maxAttempts, duration: windowSeconds }));
+}
+
+/** Deletes the shared counters of `keys` under every limit. */
+export async function deleteAttempts(transaction: Transaction, keys: string[]): Promise<void> {
+  const keyHash = sql`split_part(${rateLimits.key}, ':', 2)`;
+  await transaction.delete(rateLimits).where(inArray(keyHash, keys.map(computeSha256)));
 }
 
 function adaptLimiter(limiter: RateLimiterPostgres | RateLimiterMemory): RateLimiter {

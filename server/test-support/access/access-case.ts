@@ -5,6 +5,7 @@ type ExpectedStatuses = Record<keyof Scenario['callers'], number>;
 
 interface AccessRequest {
   params?: Record<string, string | undefined>;
+  query?: Record<string, string>;
   json?: unknown;
   init?: RequestInit;
 }

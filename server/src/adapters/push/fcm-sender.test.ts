@@ -107,7 +107,6 @@ test('renews the access token after a 401', async () => {
 test.each([
   [404, 'UNREGISTERED', null],
   [403, 'SENDER_ID_MISMATCH', null],
-  [400, 'INVALID_ARGUMENT', null],
   [400, 'INVALID_ARGUMENT', 'message.token'],
 ])('reports %i %s with invalid field %s as an invalid token', async (status, errorCode, invalidField) => {
   const { sender } = await startFcmMock({ sendFailure: buildErrorResponse(status, errorCode, invalidField) });
@@ -116,12 +115,20 @@ test.each([
 
 test.each([
   [400, 'INVALID_ARGUMENT', 'message.android.ttl'],
+  [400, 'INVALID_ARGUMENT', null],
   [429, 'QUOTA_EXCEEDED', null],
   [500, 'INTERNAL', null],
   [503, 'UNAVAILABLE', null],
 ])('rejects on %i %s with invalid field %s', async (status, errorCode, invalidField) => {
   const { sender } = await startFcmMock({ sendFailure: buildErrorResponse(status, errorCode, invalidField) });
   await expect(sender.sendPush(PUSH)).rejects.toThrow(`status ${status}: ${errorCode}`);
+});
+
+test('reports INVALID_ARGUMENT as an invalid token when its message names the token', async () => {
+  const message = 'The registration token is not a valid FCM registration token';
+  const error = { message, details: [{ errorCode: 'INVALID_ARGUMENT' }] };
+  const { sender } = await startFcmMock({ sendFailure: Response.json({ error }, { status: 400 }) });
+  expect(await sender.sendPush(PUSH)).toBe('invalid_token');
 });
 
 test.each([404, 502])('rejects on an HTML page with status %i', async (status) => {

@@ -8,6 +8,7 @@ const REQUEST_TIMEOUT_MS = 10_000;
 
 const errorResponseSchema = z.object({
   error: z.object({
+    message: z.string().default(''),
     details: z.array(
       z.object({
         errorCode: z.string().optional(),
@@ -24,6 +25,7 @@ interface FcmOptions {
 
 interface FcmError {
   errorCode: string | undefined;
+  message: string;
   invalidFields: (string | undefined)[];
 }
 
@@ -43,15 +45,19 @@ function buildMessage({ pushToken, threadId, title, body }: Push): object {
 async function readError(response: Response): Promise<FcmError> {
   // The body of a 502 is HTML.
   const body: unknown = await response.json().catch(() => null);
-  const details = errorResponseSchema.safeParse(body).data?.error.details ?? [];
+  const { message = '', details = [] } = errorResponseSchema.safeParse(body).data?.error ?? {};
   return {
+    message,
     errorCode: details.find(({ errorCode }) => errorCode)?.errorCode,
     invalidFields: details.flatMap(({ fieldViolations }) => fieldViolations.map(({ field }) => field)),
   };
 }
 
-function isInvalidTokenError({ errorCode, invalidFields }: FcmError): boolean {
-  if (errorCode === 'INVALID_ARGUMENT') return invalidFields.every((field) => field === 'message.token');
+function isInvalidTokenError({ errorCode, message, invalidFields }: FcmError): boolean {
+  // This code also reports a fault in the payload, which must not delete every user's token.
+  if (errorCode === 'INVALID_ARGUMENT') {
+    return invalidFields.includes('message.token') || message.includes('registration token');
+  }
   return errorCode === 'UNREGISTERED' || errorCode === 'SENDER_ID_MISMATCH';
 }
 

@@ -1,4 +1,4 @@
-import { PgBoss } from 'pg-boss';
+import { PgBoss, type ConnectionOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 
 const MAX_CONNECTION_COUNT = 2;
@@ -12,8 +12,18 @@ export function createTaskQueue(connectionString: string, logger: Logger): TaskQ
     connectionString,
     max: MAX_CONNECTION_COUNT,
     useListenNotify: true,
-    schedule: false,
   });
   taskQueue.on('error', (error) => logger.warn({ err: error }, 'Task queue error'));
   return taskQueue;
+}
+
+/** Deletes the tasks, in any state, whose data has this `userId`. */
+export async function deleteUserTasks(
+  taskQueue: TaskQueue,
+  queueName: string,
+  userId: string,
+  connection: ConnectionOptions,
+): Promise<void> {
+  const tasks = await taskQueue.findJobs(queueName, { ...connection, data: { userId } });
+  for (const { id } of tasks) await taskQueue.deleteJob(queueName, id, connection);
 }

@@ -1,7 +1,7 @@
 import type { User } from '@berthbook/domain/schemas/auth';
 import type { StaffSession } from '@berthbook/domain/schemas/company';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Database } from '../../db/database';
+import type { Database, QueryExecutor } from '../../db/database';
 import { accounts, sessions, staff, users, type UserKind } from '../../db/schema';
 import { NOW } from '../../db/schema/columns';
 import { computeSha256 } from '../sha256';
@@ -21,7 +21,7 @@ export interface ActiveSession {
 
 export interface SessionStore {
   /** Returns the token. Only its hash is stored. */
-  createSession: (userId: string) => Promise<string>;
+  createSession: (userId: string, executor?: QueryExecutor) => Promise<string>;
   /** Also restarts the session's idle timeout. */
   findSession: (token: string, kind: UserKind) => Promise<ActiveSession | undefined>;
   /** The current role and company of a staff user. */
@@ -48,7 +48,14 @@ export function createSessionStore(database: Database): SessionStore {
     )
     .prepare('find_session');
   const staffQuery = database
-    .select({ user: STAFF_MEMBER_COLUMNS, account: COMPANY_COLUMNS })
+    .select({
+      user: {
+        ...STAFF_MEMBER_COLUMNS,
+        emailConfirmedAt: users.emailConfirmedAt,
+        notificationsEnabled: users.notificationsEnabled,
+      },
+      account: COMPANY_COLUMNS,
+    })
     .from(staff)
     .innerJoin(users, eq(users.id, staff.userId))
     .innerJoin(accounts, eq(accounts.id, staff.accountId))
@@ -56,9 +63,9 @@ export function createSessionStore(database: Database): SessionStore {
     .prepare('find_staff');
 
   return {
-    async createSession(userId) {
+    async createSession(userId, executor = database) {
       const token = generateToken();
-      await database.insert(sessions).values({ userId, tokenHash: computeSha256(token) });
+      await executor.insert(sessions).values({ userId, tokenHash: computeSha256(token) });
       return token;
     },
 

@@ -14,16 +14,24 @@ function buildCookieOptions(publicUrl: URL): CookieOptions {
   return { path: '/api', httpOnly: true, sameSite: 'Strict', secure: publicUrl.protocol === 'https:' };
 }
 
-export async function startStaffSession(
+export async function setStaffCookie(
   c: Context,
   { sessionStore, publicUrl }: Services,
   userId: string,
+  token: string,
 ): Promise<StaffSession> {
   const staffSession = await sessionStore.findStaff(userId);
   if (!staffSession) throw new ApiError('invalid_credentials');
-  const token = await sessionStore.createSession(userId);
   setCookie(c, STAFF_COOKIE_NAME, token, { ...buildCookieOptions(publicUrl), maxAge: MAX_AGE_SECONDS });
   return staffSession;
+}
+
+export async function startStaffSession(
+  c: Context,
+  services: Services,
+  userId: string,
+): Promise<StaffSession> {
+  return setStaffCookie(c, services, userId, await services.sessionStore.createSession(userId));
 }
 
 export async function endStaffSession(c: Context, services: Services, sessionId: string): Promise<void> {

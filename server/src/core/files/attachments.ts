@@ -17,11 +17,13 @@ export const IS_AVAILABLE_ATTACHMENT = sql`(
   and (${files.purgeAt} is null or ${files.purgeAt} > now() + interval '2 hours')
 )`;
 
+export function sanitizeFileName(name: string): string {
+  return name.replace(UNSAFE_NAME_CHARACTER_PATTERN, '-');
+}
+
 /** Devices save the file under this name, so it has no path characters and the extension of the stored format. */
 export function buildFileName(uploadedName: string | undefined, contentType: FileRow['contentType']): string {
-  const baseName = uploadedName
-    ?.replace(UPLOAD_EXTENSION_PATTERN, '')
-    .replace(UNSAFE_NAME_CHARACTER_PATTERN, '-');
+  const baseName = sanitizeFileName(uploadedName ?? '').replace(UPLOAD_EXTENSION_PATTERN, '');
   return `${baseName || 'Attachment'}.${contentType === 'application/pdf' ? 'pdf' : 'jpg'}`;
 }
 
@@ -41,6 +43,7 @@ export async function acceptAttachment(
   return requireAttachment(transaction, accountId, fileId);
 }
 
+/** The lock keeps the erasure of an earlier recipient from releasing the file meanwhile. */
 export async function requireAttachment(
   transaction: Transaction,
   accountId: string,
@@ -49,7 +52,8 @@ export async function requireAttachment(
   const [file] = await transaction
     .select()
     .from(files)
-    .where(and(eq(files.id, fileId), eq(files.ownerAccountId, accountId), IS_AVAILABLE_ATTACHMENT));
+    .where(and(eq(files.id, fileId), eq(files.ownerAccountId, accountId), IS_AVAILABLE_ATTACHMENT))
+    .for('key share');
   if (!file) throw createFieldError('not_found', 'attachmentId');
   return file;
 }

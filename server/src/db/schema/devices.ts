@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@berthbook/domain/languages';
 import type { Device } from '@berthbook/domain/schemas/device';
 import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { sessions } from './users';
@@ -10,4 +11,5 @@ export const devices = pgTable('devices', {
     .unique('devices_session_id_unique')
     .references(() => sessions.id, { onDelete: 'cascade' }),
   platform: text().$type<Device['platform']>().notNull(),
+  language: text({ enum: LANGUAGES }).notNull().default('en'),
 });

@@ -20,7 +20,11 @@ export const files = pgTable(
     purgeAt: isoTimestamp(),
   },
   (table) => [
-    check('files_one_owner', sql`num_nonnulls(${table.ownerUserId}, ${table.ownerAccountId}) = 1`),
+    // An erased user's files have no owner while they await the purge.
+    check(
+      'files_one_owner',
+      sql`case num_nonnulls(${table.ownerUserId}, ${table.ownerAccountId}) when 1 then true when 0 then ${table.purgeAt} is not null else false end`,
+    ),
     index().on(table.ownerUserId),
     index().on(table.ownerAccountId).where(isNotNull(table.ownerAccountId)),
     index().on(table.purgeAt).where(isNotNull(table.purgeAt)),

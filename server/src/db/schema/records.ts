@@ -83,6 +83,18 @@ export const documentPages = pgTable(
   (table) => [primaryKey({ columns: [table.documentId, table.id] }), uniqueIndex().on(table.fileId)],
 );
 
+/** The reminder dates that have been mailed. */
+export const sentReminders = pgTable(
+  'sent_reminders',
+  {
+    documentId: uuid()
+      .notNull()
+      .references(() => documents.id, { onDelete: 'cascade' }),
+    reminderDate: date().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.documentId, table.reminderDate] })],
+);
+
 export const documentRelations = relations(documents, ({ many }) => ({ pages: many(documentPages) }));
 
 export const documentPageRelations = relations(documentPages, ({ one }) => ({

@@ -1,5 +1,5 @@
 import { STAFF_ROLES } from '@berthbook/domain/schemas/company';
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts';
 import { isoTimestamp } from './columns';
 import { users } from './users';
@@ -15,6 +15,7 @@ export const staff = pgTable(
       .references(() => accounts.id),
     fullName: text().notNull(),
     role: text({ enum: STAFF_ROLES }).notNull(),
+    lastDigestDate: date(),
   },
   (table) => [index().on(table.accountId)],
 );

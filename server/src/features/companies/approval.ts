@@ -48,8 +48,7 @@ export function setCompanyStatus(
         .from(staff)
         .innerJoin(users, eq(users.id, staff.userId))
         .where(and(eq(staff.accountId, id), eq(staff.role, 'admin')));
-      for (const { email } of admins)
-        await enqueueMail(taskQueue, transaction, buildApprovalMail(email, company));
+      for (const { email } of admins) await enqueueMail(taskQueue, transaction, buildApprovalMail(email));
     }
     return { ...company, status };
   });

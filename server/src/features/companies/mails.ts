@@ -1,4 +1,4 @@
-import type { Company, CompanyRegistration } from '@berthbook/domain/schemas/company';
+import type { CompanyRegistration } from '@berthbook/domain/schemas/company';
 import type { QueuedMail } from '../../core/mail-queue';
 
 export function buildRegistrationMail(
@@ -21,11 +21,12 @@ export function buildRegistrationMail(
   return { to, subject: `Company waiting for approval: ${companyName}`, text: lines.join('\n') };
 }
 
-export function buildApprovalMail(to: string, { name }: Company): QueuedMail {
+/** Names neither person nor company, because the address can still be unconfirmed. */
+export function buildApprovalMail(to: string): QueuedMail {
   return {
     to,
-    subject: `${name} is approved on Berthbook`,
-    text: `${name} has been approved. Your join code now works, seafarers can see your open jobs, and you can invite your colleagues.`,
+    subject: 'Your company is approved on Berthbook',
+    text: 'Your company has been approved. Your join code now works, seafarers can see your open jobs, and you can invite your colleagues.',
     linkPath: '/company',
   };
 }

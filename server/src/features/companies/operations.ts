@@ -2,22 +2,15 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '@berthbook/domain/rules/join-code';
 import type { User } from '@berthbook/domain/schemas/auth';
 import type { Company, CompanyOverview, CompanyRegistration } from '@berthbook/domain/schemas/company';
-import { and, eq, inArray } from 'drizzle-orm';
-import { canReadRecord, canSeeMembership, canSeeThread } from '../../core/access';
+import { eq } from 'drizzle-orm';
+import { generateCode, issueCode } from '../../core/auth/email-codes';
 import { hashNewPassword } from '../../core/auth/passwords';
 import { insertUser } from '../../core/auth/users';
+import { getCompanyOverview } from '../../core/hiring/company-overview';
 import { enqueueMail } from '../../core/mail-queue';
 import { createRateLimiter } from '../../core/rate-limiter';
 import type { Services } from '../../core/services';
-import {
-  accounts,
-  applications,
-  IS_UNREAD_BY_COMPANY,
-  jobs,
-  memberships,
-  staff,
-  threads,
-} from '../../db/schema';
+import { accounts, staff } from '../../db/schema';
 import { buildRegistrationMail } from './mails';
 
 interface CompanyOperations {
@@ -40,6 +33,7 @@ export function createCompanyOperations({ database, taskQueue, operatorEmail }: 
       const { companyName, fullName, email, password } = request;
       await addressLimiter.consumeAttempt(clientAddress);
       const passwordHash = await hashNewPassword(password);
+      const confirmationCode = await generateCode('confirmation');
       const accountId = randomUUID();
 
       return database.transaction(async (transaction) => {
@@ -49,31 +43,12 @@ export function createCompanyOperations({ database, taskQueue, operatorEmail }: 
           .values({ id: accountId, name: companyName, joinCode: generateJoinCode() });
         await transaction.insert(staff).values({ userId: user.id, accountId, fullName, role: 'admin' });
         await enqueueMail(taskQueue, transaction, buildRegistrationMail(operatorEmail, accountId, request));
+        await issueCode(taskQueue, transaction, user, confirmationCode);
         return user;
       });
     },
 
-    async getOverview({ id }) {
-      const visibleMembershipIds = database
-        .select({ id: memberships.id })
-        .from(memberships)
-        .where(canSeeMembership(id));
-      const [joinRequestCount, newApplicationCount, openJobCount, memberCount, unreadThreadCount] =
-        await Promise.all([
-          database.$count(memberships, and(canSeeMembership(id), eq(memberships.status, 'pending'))),
-          database.$count(
-            applications,
-            and(
-              inArray(applications.membershipId, visibleMembershipIds),
-              eq(applications.status, 'submitted'),
-            ),
-          ),
-          database.$count(jobs, and(eq(jobs.accountId, id), eq(jobs.status, 'open'))),
-          database.$count(memberships, canReadRecord(id)),
-          database.$count(threads, and(canSeeThread(id), IS_UNREAD_BY_COMPANY)),
-        ]);
-      return { joinRequestCount, newApplicationCount, openJobCount, memberCount, unreadThreadCount };
-    },
+    getOverview: ({ id }) => getCompanyOverview(database, id),
 
     async replaceJoinCode(company) {
       const joinCode = generateJoinCode();

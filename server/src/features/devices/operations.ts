@@ -8,7 +8,7 @@ import { devices, sessions } from '../../db/schema';
 export async function registerDevice(
   database: Database,
   sessionId: string,
-  { pushToken, platform }: Device,
+  { pushToken, platform, language = 'en' }: Device,
 ): Promise<void> {
   await database.transaction(async (transaction) => {
     // The lock serializes this with a sign-out and with the session's other registrations.
@@ -22,7 +22,7 @@ export async function registerDevice(
     await transaction.delete(devices).where(eq(devices.sessionId, sessionId));
     await transaction
       .insert(devices)
-      .values({ pushToken, platform, sessionId })
-      .onConflictDoUpdate({ target: devices.pushToken, set: { platform, sessionId } });
+      .values({ pushToken, platform, language, sessionId })
+      .onConflictDoUpdate({ target: devices.pushToken, set: { platform, language, sessionId } });
   });
 }

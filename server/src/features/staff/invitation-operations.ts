@@ -41,11 +41,12 @@ interface InvitationOperations {
   acceptInvitation: (request: StaffRegistration, clientAddress: string) => Promise<User>;
 }
 
-function buildInvitationMail(to: string, { user, account }: StaffSession, token: string): QueuedMail {
+/** The address can be mistyped, so the mail does not name the inviter. */
+function buildInvitationMail(to: string, { account }: StaffSession, token: string): QueuedMail {
   return {
     to,
     subject: `Join ${account.name} on Berthbook`,
-    text: `${user.fullName} has invited you to the staff of ${account.name} on Berthbook. This link works once and expires in ${LIMITS.staffInvitationDays} days:`,
+    text: `You are invited to the staff of ${account.name} on Berthbook. This link works once and expires in ${LIMITS.staffInvitationDays} days:`,
     linkPath: `/company/accept-invitation?token=${token}`,
   };
 }
@@ -129,7 +130,13 @@ export function createInvitationOperations({ database, taskQueue }: Services): I
           email: invitedEmail,
         } = await requireUsableInvitation(transaction, token);
         if (email !== invitedEmail) throw new ApiError('invitation_invalid');
-        const user = await insertUser(transaction, { kind: 'staff', email, passwordHash });
+        // The token arrived by mail, which confirms the address.
+        const user = await insertUser(transaction, {
+          kind: 'staff',
+          email,
+          passwordHash,
+          emailConfirmedAt: NOW,
+        });
         await transaction.insert(staff).values({ userId: user.id, accountId, fullName, role });
         await transaction.delete(staffInvitations).where(eq(staffInvitations.id, id));
         return user;

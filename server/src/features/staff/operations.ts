@@ -1,18 +1,18 @@
-import type { LoginRequest, User } from '@berthbook/domain/schemas/auth';
+import type { LoginRequest, Session } from '@berthbook/domain/schemas/auth';
 import type { Company, StaffMember, StaffRole, StaffSession } from '@berthbook/domain/schemas/company';
 import { and, eq } from 'drizzle-orm';
 import { assertAdmin } from '../../core/access';
 import { ApiError } from '../../core/api-error';
 import { endSessions } from '../../core/auth/end-sessions';
 import { STAFF_MEMBER_COLUMNS } from '../../core/auth/staff-columns';
-import { createCredentialsVerifier } from '../../core/auth/users';
+import { createCredentialsVerifier, withVerifiedUser } from '../../core/auth/users';
 import { createRateLimiter } from '../../core/rate-limiter';
 import type { Services } from '../../core/services';
 import type { QueryExecutor, Transaction } from '../../db/database';
 import { accounts, staff, staffInvitations, users } from '../../db/schema';
 
 interface StaffOperations {
-  logIn: (request: LoginRequest, clientAddress: string) => Promise<User>;
+  logIn: (request: LoginRequest, clientAddress: string) => Promise<Session>;
   listStaff: (company: Company) => Promise<StaffMember[]>;
   updateRole: (company: Company, id: string, role: StaffRole) => Promise<StaffMember>;
   /** Deletes the user, and with it their sessions and the invitations that they sent. */
@@ -29,7 +29,7 @@ export function listStaff(executor: QueryExecutor, accountId: string): Promise<S
 }
 
 export function createStaffOperations(services: Services): StaffOperations {
-  const { database } = services;
+  const { database, sessionStore } = services;
   const addressLimiter = createRateLimiter(database, 'authRequestsPerAddress');
   const verifyCredentials = createCredentialsVerifier(database, 'staff');
 
@@ -57,7 +57,10 @@ export function createStaffOperations(services: Services): StaffOperations {
   return {
     async logIn(request, clientAddress) {
       await addressLimiter.consumeAttempt(clientAddress);
-      return verifyCredentials(request);
+      return withVerifiedUser(database, await verifyCredentials(request), async (transaction, user) => ({
+        token: await sessionStore.createSession(user.id, transaction),
+        user,
+      }));
     },
 
     listStaff: (company) => listStaff(database, company.id),

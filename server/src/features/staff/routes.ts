@@ -7,7 +7,7 @@ import {
 import { createListSchema } from '@berthbook/domain/schemas/http';
 import { createRoute } from '@hono/zod-openapi';
 import { ADMIN_ONLY, STAFF_ONLY } from '../../core/access';
-import { endStaffSession, startStaffSession } from '../../core/auth/staff-cookie';
+import { endStaffSession, setStaffCookie } from '../../core/auth/staff-cookie';
 import { getClientAddress } from '../../core/http/client-address';
 import {
   describeBody,
@@ -69,8 +69,8 @@ export function createStaffRoutes(services: Services): Router {
   const operations = createStaffOperations(services);
 
   routes.openapi(logInRoute, async (c) => {
-    const user = await operations.logIn(c.req.valid('json'), getClientAddress(c));
-    return c.json(await startStaffSession(c, services, user.id), 200);
+    const { user, token } = await operations.logIn(c.req.valid('json'), getClientAddress(c));
+    return c.json(await setStaffCookie(c, services, user.id, token), 200);
   });
 
   routes.openapi(logOutRoute, async (c) => {
