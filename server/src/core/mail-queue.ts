@@ -1,6 +1,6 @@
 import type { User } from '@berthbook/domain/schemas/auth';
 import { sql } from 'drizzle-orm';
-import { fromDrizzle, type SendOptions } from 'pg-boss';
+import { fromDrizzle, type Job, type SendOptions } from 'pg-boss';
 import type { Mail, Mailer } from '../adapters/mail/mailer';
 import { deleteUserTasks, type TaskQueue } from '../adapters/queue/task-queue';
 import type { Transaction } from '../db/database';
@@ -12,6 +12,8 @@ const QUEUE_NAME = 'mail-v1';
 const RETRY_OPTIONS = { retryLimit: 1000, retryDelay: 1, retryBackoff: true, retryDelayMax: 10 * 60 };
 /** A mail can hold a token, so it is not kept for pg-boss's default of a week after its last attempt. */
 const DELETE_AFTER_SECONDS = 60;
+/** Each mail of a batch opens one SMTP connection, and some providers allow only three at once. */
+const WORKER_OPTIONS = { batchSize: 3 };
 
 export interface QueuedMail extends Mail {
   /** Appended to `text` as a link. The worker resolves it, so the producer does not need `PUBLIC_URL`. */
@@ -71,13 +73,18 @@ export async function startMailWorker(
     }
   }
 
-  const workerId = await taskQueue.work<QueuedMail>(QUEUE_NAME, async (tasks) => {
-    // Without this, the worker would wait one polling interval after each mail of a backlog.
+  async function processTask({ id, data }: Job<QueuedMail>): Promise<void> {
+    await deliverMail(data);
+    // pg-boss deletes completed tasks once a day, and a mail can hold a code in plain text.
+    await taskQueue.deleteJob(QUEUE_NAME, id);
+  }
+
+  const workerId = await taskQueue.work<QueuedMail>(QUEUE_NAME, WORKER_OPTIONS, async (tasks) => {
+    // Without this, the worker would wait one polling interval after each batch of a backlog.
     taskQueue.notifyWorker(workerId);
-    for (const { id, data } of tasks) {
-      await deliverMail(data);
-      // pg-boss deletes completed tasks once a day, and a mail can hold a code in plain text.
-      await taskQueue.deleteJob(QUEUE_NAME, id);
-    }
+    const results = await Promise.allSettled(tasks.map(processTask));
+    // Delivered tasks are already deleted, so failing the batch retries only the others.
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
   });
 }

@@ -68,6 +68,23 @@ test('enqueues nothing when the transaction rolls back', async () => {
   expect(await countPendingPushes()).toBe(0);
 });
 
+test.each([
+  ['fil', 'May bago kang mensahe.'],
+  ['id', 'Anda memiliki pesan baru.'],
+  ['uk', 'У вас нове повідомлення.'],
+])('sends the body in the device language %s', async (language, expectedBody) => {
+  await seafarer.post('/api/devices', { pushToken, platform: 'ios', language });
+  await database.transaction(enqueuePush);
+  await drainQueue();
+  expect(sendPush.mock.calls).toMatchObject([[{ body: expectedBody }]]);
+});
+
+test('enqueues nothing while notifications are disabled', async () => {
+  await seafarer.put('/api/me/preferences', { notificationsEnabled: false });
+  await database.transaction(enqueuePush);
+  expect(await countPendingPushes()).toBe(0);
+});
+
 test('enqueues nothing for a platform without a sender', async () => {
   await registerToken(seafarer, pushToken, 'android');
   await database.transaction(enqueuePush);

@@ -4,6 +4,8 @@ import type { User } from '@berthbook/domain/schemas/auth';
 import type { StoredFile } from '@berthbook/domain/schemas/document';
 import type { Message } from '@berthbook/domain/schemas/message';
 import { makeZip } from 'client-zip';
+import type { Logger } from 'pino';
+import { ApiError } from '../../core/api-error';
 import { buildFileName, sanitizeFileName } from '../../core/files/attachments';
 import type { Services } from '../../core/services';
 import { listApplications, listMemberships, listThreads, readMessages } from './export-records';
@@ -100,7 +102,21 @@ async function* generateEntries(services: Services, user: User): AsyncGenerator<
   }
 }
 
+/** The response has already begun, so the app's error handler never sees these failures. */
+async function* logFailure(
+  logger: Logger,
+  entries: AsyncGenerator<ArchiveEntry>,
+): AsyncGenerator<ArchiveEntry> {
+  try {
+    yield* entries;
+  } catch (error) {
+    logger.error({ err: error }, 'Exporting data failed');
+    // The HTTP adapter prints a stream's error unfiltered, and a query error holds its bound values.
+    throw new ApiError('internal_error');
+  }
+}
+
 /** Entries are produced as the consumer reads, so memory use does not grow with the archive. */
 export function createArchiveStream(services: Services, user: User): ReadableStream<Uint8Array> {
-  return makeZip(generateEntries(services, user));
+  return makeZip(logFailure(services.logger, generateEntries(services, user)));
 }
