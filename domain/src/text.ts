@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   æ: 'ae',

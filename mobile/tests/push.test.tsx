@@ -6,7 +6,7 @@ import { createOfflineError } from '@berthbook/client/api-error';
 import { act, screen } from '@testing-library/react-native';
 import { SAMPLE_JOIN_CODE } from '../../dev/stand-ins/memory-backend/sample-company';
 
-const FIRST_DEVICE = { pushToken: 'token-1', platform: 'ios' };
+const FIRST_DEVICE = { pushToken: 'token-1', platform: 'ios', language: 'en' };
 
 let device;
 let push;
@@ -90,7 +90,11 @@ describe('a member', () => {
     await renderApp({ device });
     push.changeToken('token-2');
     await advanceTime(0);
-    expect(registerDevice).toHaveBeenLastCalledWith({ pushToken: 'token-2', platform: 'ios' });
+    expect(registerDevice).toHaveBeenLastCalledWith({
+      pushToken: 'token-2',
+      platform: 'ios',
+      language: 'en',
+    });
   });
 
   test('reads messages in a build without push credentials', async () => {

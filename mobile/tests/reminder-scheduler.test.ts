@@ -47,7 +47,7 @@ function startScheduler() {
 }
 
 beforeEach(async () => {
-  i18n = await createI18n();
+  i18n = await createI18n('en');
   jest.useFakeTimers({ now: new Date('2027-03-01T12:00:00') });
   service = createMemoryReminderService();
   service.setPermission('granted');
