@@ -20,7 +20,13 @@ for (const colorScheme of ['light', 'dark'] as const) {
     test.beforeEach(({ portalPage }) => portalPage.emulateMedia({ colorScheme }));
 
     test('signed-out portal screens pass axe', async ({ portalPage }) => {
-      await expectAccessiblePaths(portalPage, ['/login', '/register', '/accept-invitation', '/no-such-page']);
+      await expectAccessiblePaths(portalPage, [
+        '/login',
+        '/forgot-password',
+        '/register',
+        '/accept-invitation',
+        '/no-such-page',
+      ]);
     });
 
     test('signed-in portal screens pass axe', async ({ portalPage, server }) => {
@@ -37,6 +43,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
         '/requests',
         '/join-code',
         '/staff',
+        '/settings',
         `/jobs?jobId=${jobId}`,
         `/jobs/${jobId}/edit`,
         `/applications?applicationId=${id}`,
