@@ -61,6 +61,7 @@ test('the overview counts join requests, new applications, open jobs and members
   await admin.post(`/api/company/jobs/${closedJob.id}/close`);
   expect((await admin.get('/api/company/overview')).body).toEqual({
     joinRequestCount: 1,
+    unreadThreadCount: 0,
     newApplicationCount: 1,
     openJobCount: 1,
     memberCount: 2,

@@ -9,7 +9,7 @@ import { createUserHelpers, NEW_PASSWORD, PASSWORD } from '../../../test-support
 import { MAX_CODE_ATTEMPTS } from '../../core/auth/email-codes';
 import { createCredentialsVerifier, withVerifiedUser } from '../../core/auth/users';
 import { RATE_LIMITS } from '../../core/rate-limiter';
-import { emailCodes, rateLimits } from '../../db/schema';
+import { emailCodes } from '../../db/schema';
 
 const server = await setUpTestServer();
 const { anonymous, database } = server;
