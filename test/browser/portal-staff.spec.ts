@@ -43,15 +43,15 @@ test('an invitation works once', async ({ portalPage, page, server }) => {
   await expect(getText(page, 'No longer available')).toBeVisible();
 });
 
-test('removed staff return to the login page on their next request', async ({ portalPage, page, server }) => {
+test('removed staff return to the login page without interaction', async ({ portalPage, page, server }) => {
   await registerCompany(portalPage, server);
   await addRecruiter(portalPage, page, server);
+  await openPortalArea(page, 'Jobs');
   await portalPage.reload();
   await getRow(portalPage, 'Sample Recruiter').getByRole('button', { name: 'Remove' }).click();
   await pressDialogButton(portalPage, 'Remove');
   await expect(getText(portalPage, 'Sample Recruiter removed')).toBeVisible();
 
-  await getControl(page, 'Jobs').click();
   await expectScreen(page, 'Company sign-in');
   await expect(page).toHaveURL('/company/login?redirect=%2Fjobs');
 });
