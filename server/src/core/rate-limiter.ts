@@ -24,6 +24,8 @@ export const RATE_LIMITS = {
 export interface RateLimiter {
   /** Rejects with `rate_limited` once `key` has used up its attempts. */
   consumeAttempt: (key: string) => Promise<void>;
+  /** Rejects like `consumeAttempt`, without counting an attempt. */
+  assertAttemptAvailable: (key: string) => Promise<void>;
   resetAttempts: (key: string) => Promise<void>;
 }
 
@@ -61,6 +63,11 @@ function adaptLimiter(limiter: RateLimiterPostgres | RateLimiterMemory): RateLim
       } catch (error) {
         throw error instanceof RateLimiterRes ? new ApiError('rate_limited') : error;
       }
+    },
+
+    async assertAttemptAvailable(key) {
+      const counter = await limiter.get(computeSha256(key));
+      if (counter?.remainingPoints === 0) throw new ApiError('rate_limited');
     },
 
     async resetAttempts(key) {

@@ -6,6 +6,7 @@ import { buildDocument, createPdf } from '../../../test-support/fixtures';
 import { createHiringHelpers } from '../../../test-support/hiring';
 import { createPopulatedSeafarer } from '../../../test-support/populated-seafarer';
 import { setUpTestServer } from '../../../test-support/test-server';
+import { RATE_LIMITS } from '../../core/rate-limiter';
 import { exportLinks } from '../../db/schema';
 
 const server = await setUpTestServer();
@@ -114,6 +115,14 @@ describe('the link', () => {
     const { client, url } = await createLink();
     await client.post('/api/auth/logout');
     expect((await server.anonymous.get(url)).status).toBe(401);
+  });
+
+  test('is refused once the download limit is reached', async () => {
+    const { client, url } = await createLink();
+    for (let index = 0; index < RATE_LIMITS.exportsPerAccount.maxAttempts; index += 1) {
+      await server.anonymous.get(url);
+    }
+    expect((await client.post('/api/me/export-link')).status).toBe(429);
   });
 
   test('has a token that is never logged', async () => {

@@ -30,7 +30,7 @@ interface PrivacyOperations {
   /** `core/access` hides a user with `deletionRequestedAt` from every company. */
   requestDeletion: (seafarer: User, password: string) => Promise<User>;
   /** Replaces the session's previous token. It is reusable, because a download manager repeats the request. */
-  createExportToken: (sessionId: string) => Promise<string>;
+  createExportToken: (seafarer: User, sessionId: string) => Promise<string>;
   authenticateExportToken: (token: string) => Promise<User>;
   exportData: (seafarer: User) => Promise<ReadableStream<Uint8Array>>;
 }
@@ -53,7 +53,9 @@ export function createPrivacyOperations(services: Services): PrivacyOperations {
         });
       }),
 
-    async createExportToken(sessionId) {
+    async createExportToken(seafarer, sessionId) {
+      // A browser opens the link, so the app can show only an error that this request returns.
+      await exportLimiter.assertAttemptAvailable(seafarer.id);
       const token = generateToken();
       const values = { tokenHash: computeSha256(token), expiresAt: LINK_EXPIRY_TIME };
       await database

@@ -65,7 +65,7 @@ export function createPrivacyRoutes(services: Services): Router {
   routes.openapi(exportRoute, (c) => sendArchive(c, c.var.seafarer));
 
   routes.openapi(createExportLinkRoute, async (c) => {
-    const token = await operations.createExportToken(c.var.sessionId);
+    const token = await operations.createExportToken(c.var.seafarer, c.var.sessionId);
     return c.json({ url: `/api${exportByLinkRoute.path}?token=${token}` }, 200);
   });
 
