@@ -74,7 +74,7 @@ export const reference = {
         },
         access: {
           heading: 'Who sees it',
-          text: 'A company sees your record only while your membership in it is active. A request to join shows it your name and e-mail address. After you leave, it keeps your name, your messages with it, the outcome of your applications, and anything that it downloaded earlier. It never sees your other companies or applications. The operator of this service runs the servers that hold your data.',
+          text: 'A company sees your record only while your membership in it is active. A request to join, which applying for its job also sends, shows it your name and e-mail address. After you leave, it keeps your name, your messages with it, the outcome of your applications, and anything that it downloaded earlier. It never sees your other memberships or applications. The operator of this service runs the servers that hold your data.',
         },
         transit: {
           heading: 'On the way, and on your device',

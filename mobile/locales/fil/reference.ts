@@ -74,7 +74,7 @@ export const reference = {
         },
         access: {
           heading: 'Sino ang nakakakita',
-          text: 'Nakikita lang ng kumpanya ang record mo habang aktibo ang membership mo roon. Ipinapakita ng request na sumali ang iyong pangalan at e-mail address. Pag-alis mo, mananatili sa kumpanya ang pangalan mo, ang usapan ninyo, ang resulta ng mga application mo, at anumang na-download na nito. Hindi nito kailanman nakikita ang iba mong kumpanya o application. Ang operator ng serbisyong ito ang nagpapatakbo ng mga server na may hawak ng data mo.',
+          text: 'Nakikita lang ng kumpanya ang record mo habang aktibo ang membership mo roon. Ipinapakita ng request na sumali, na ipinapadala rin kapag nag-apply ka sa trabaho nito, ang iyong pangalan at e-mail address. Pag-alis mo, mananatili sa kumpanya ang pangalan mo, ang usapan ninyo, ang resulta ng mga application mo, at anumang na-download na nito. Hindi nito kailanman nakikita ang iba mong membership o application. Ang operator ng serbisyong ito ang nagpapatakbo ng mga server na may hawak ng data mo.',
         },
         transit: {
           heading: 'Habang ipinapadala, at sa device mo',

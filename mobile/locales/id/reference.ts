@@ -74,7 +74,7 @@ export const reference = {
         },
         access: {
           heading: 'Siapa yang melihat',
-          text: 'Perusahaan hanya melihat data Anda selama keanggotaan Anda di sana aktif. Permintaan bergabung memperlihatkan nama dan alamat email Anda. Setelah Anda keluar, perusahaan tetap menyimpan nama Anda, percakapan dengan Anda, hasil lamaran Anda, dan apa pun yang sudah diunduhnya. Perusahaan tidak pernah melihat perusahaan atau lamaran Anda yang lain. Pengelola layanan ini menjalankan server yang menyimpan data Anda.',
+          text: 'Perusahaan hanya melihat data Anda selama keanggotaan Anda di sana aktif. Permintaan bergabung, yang juga dikirim saat Anda melamar lowongannya, memperlihatkan nama dan alamat email Anda. Setelah Anda keluar, perusahaan tetap menyimpan nama Anda, percakapan dengan Anda, hasil lamaran Anda, dan apa pun yang sudah diunduhnya. Perusahaan tidak pernah melihat keanggotaan atau lamaran Anda yang lain. Pengelola layanan ini menjalankan server yang menyimpan data Anda.',
         },
         transit: {
           heading: 'Saat dikirim dan di perangkat Anda',
