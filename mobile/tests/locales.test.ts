@@ -1,5 +1,7 @@
 import { en } from '@/locales/en';
 import { loadTranslation } from '@/locales/load-translation';
+import { formatDate, parseDateText } from '@berthbook/domain/dates/date-text';
+import { buildIsoDate } from '@berthbook/domain/dates/iso-date';
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 

@@ -25,7 +25,9 @@ export function PasswordResetForm({ email }: { email: string }): ReactElement {
   const { form, submission } = usePasswordResetForm(email);
   return (
     <Form submission={submission} submitLabel="Change password">
-      <Banner severity="info">If this address has a staff account, a code is on its way there.</Banner>
+      <Banner severity="info">
+        If this is the confirmed address of a staff account, a code is on its way there.
+      </Banner>
       <TextField control={form.control} name="email" label="E-mail" autoComplete="username" readOnly />
       <CodeField control={form.control} name="code" />
       <PasswordField control={form.control} name="password" label="New password" isNew />

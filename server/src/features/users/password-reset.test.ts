@@ -2,6 +2,7 @@ import { ERROR_MESSAGES } from '@berthbook/domain/errors';
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { buildDocument } from '../../../test-support/fixtures';
+import { createHiringHelpers } from '../../../test-support/hiring';
 import { connectSocket } from '../../../test-support/messaging';
 import { buildErrorResponse } from '../../../test-support/test-client';
 import { buildRegistration, setUpTestServer } from '../../../test-support/test-server';
@@ -152,4 +153,11 @@ describe('an account with a document', () => {
     await seafarerScope.confirmEmail(seafarer);
     expect((await resetPassword(request)).status).toBe(204);
   });
+});
+
+test('an unconfirmed staff address of an approved company gets no reset code', async () => {
+  const { user } = await createHiringHelpers(server).registerCompany();
+  expect((await anonymous.post('/api/company/auth/forgot', { email: user.email })).status).toBe(204);
+  const codes = await database.select().from(emailCodes).where(eq(emailCodes.userId, user.id));
+  expect(codes.map(({ purpose }) => purpose)).toEqual(['confirmation']);
 });

@@ -1,6 +1,6 @@
 import type { PasswordReset } from '@berthbook/domain/schemas/account';
 import { toSearchKey } from '@berthbook/domain/text';
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { createFieldError } from '../../core/api-error';
 import { createCodeRedeemer, generateCode, issueCode, revokeCodes } from '../../core/auth/email-codes';
 import { endSessions } from '../../core/auth/end-sessions';
@@ -9,7 +9,7 @@ import { buildAccountKey, findAndLockUser, matchEmail, updateUser } from '../../
 import { createRateLimiter } from '../../core/rate-limiter';
 import type { Services } from '../../core/services';
 import type { Transaction } from '../../db/database';
-import { documents, type UserKind } from '../../db/schema';
+import { accounts, documents, staff, type UserKind } from '../../db/schema';
 import { NOW } from '../../db/schema/columns';
 
 interface PasswordResetOperations {
@@ -39,6 +39,20 @@ async function verifyDocumentNumber(
   }
 }
 
+/** Staff have no document to prove who they are, and their account opens the records of a whole crew. */
+async function isUnconfirmedCompanyStaff(
+  transaction: Transaction,
+  user: { id: string; emailConfirmedAt: string | null },
+): Promise<boolean> {
+  if (user.emailConfirmedAt) return false;
+  const rows = await transaction
+    .select({ id: accounts.id })
+    .from(staff)
+    .innerJoin(accounts, eq(accounts.id, staff.accountId))
+    .where(and(eq(staff.userId, user.id), ne(accounts.status, 'pending')));
+  return rows.length > 0;
+}
+
 export function createPasswordResetOperations(services: Services, kind: UserKind): PasswordResetOperations {
   const { database, taskQueue } = services;
   const addressLimiter = createRateLimiter(database, 'authRequestsPerAddress');
@@ -53,7 +67,8 @@ export function createPasswordResetOperations(services: Services, kind: UserKind
       const resetCode = await generateCode('reset');
       await database.transaction(async (transaction) => {
         const user = await findAndLockUser(transaction, matchEmail(kind, email));
-        if (user) await issueCode(taskQueue, transaction, user, resetCode);
+        if (!user || (await isUnconfirmedCompanyStaff(transaction, user))) return;
+        await issueCode(taskQueue, transaction, user, resetCode);
       });
     },
 
