@@ -85,7 +85,7 @@ export const ERROR_MESSAGES = {
   record_deleted: 'This record has been deleted.',
   id_conflict: 'This record was already saved with other details.',
   stale_update: 'This record was changed on another device.',
-  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  rate_limited: 'Too many attempts. Try again later.',
   internal_error: 'Something went wrong on our side. Try again.',
   offline: "You're offline",
 } as const;

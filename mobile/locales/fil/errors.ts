@@ -87,7 +87,7 @@ export const errors = {
     record_deleted: 'Nabura na ang record na ito.',
     id_conflict: 'Na-save na ang record na ito nang may ibang detalye.',
     stale_update: 'Binago ang record na ito sa ibang device.',
-    rate_limited: 'Masyado nang maraming pagsubok. Maghintay ng ilang minuto at subukan ulit.',
+    rate_limited: 'Masyado nang maraming pagsubok. Subukan ulit mamaya.',
     internal_error: 'Nagkaproblema sa panig namin. Subukan ulit.',
     offline: 'Offline ka',
 

@@ -86,7 +86,7 @@ export const errors = {
     record_deleted: 'Data ini sudah dihapus.',
     id_conflict: 'Data ini sudah disimpan dengan rincian lain.',
     stale_update: 'Data ini diubah di perangkat lain.',
-    rate_limited: 'Terlalu banyak percobaan. Tunggu beberapa menit, lalu coba lagi.',
+    rate_limited: 'Terlalu banyak percobaan. Coba lagi nanti.',
     internal_error: 'Terjadi kesalahan di pihak kami. Coba lagi.',
     offline: 'Anda sedang offline',
 
