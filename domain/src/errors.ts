@@ -76,6 +76,8 @@ export const ERROR_MESSAGES = {
   thread_read_only: 'This conversation is read-only.',
   attachment_limit: `Your company’s attachments have reached the limit of ${LIMITS.attachmentBytesPerCompany / GIBIBYTE} GB.`,
 
+  pack_too_large: `A document pack holds at most ${LIMITS.documentPackBytes / MEBIBYTE} MB. Choose fewer documents.`,
+
   validation_failed: 'Some fields need correcting.',
   malformed_request: 'The request body could not be read.',
   body_too_large: `The request is larger than ${LIMITS.jsonBodyBytes / MEBIBYTE} MB.`,

@@ -26,6 +26,10 @@ export const LIMITS = {
   codeLength: 6,
   codeMinutes: 10,
   deletionGraceDays: 30,
+  documentPackBytes: 50 * MEBIBYTE,
+  spreadsheetBytes: 2 * MEBIBYTE,
+  spreadsheetUnpackedBytes: 20 * MEBIBYTE,
+  spreadsheetRows: 5000,
   attachmentBytesPerCompany: 10 * GIBIBYTE,
 } as const;
 

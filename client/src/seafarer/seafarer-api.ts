@@ -5,8 +5,15 @@ import { createHiringApi, type HiringApi } from './hiring-api';
 import { createMessagesApi, type MessagesApi } from './messages-api';
 import { createPrivacyApi, type PrivacyApi } from './privacy-api';
 import { createRecordsApi, type RecordsApi } from './records-api';
+import { createTransferApi, type TransferApi } from './transfer-api';
 
-export type SeafarerApi = AuthApi & RecordsApi & HiringApi & MessagesApi & AccountApi & PrivacyApi;
+export type SeafarerApi = AuthApi &
+  RecordsApi &
+  HiringApi &
+  MessagesApi &
+  AccountApi &
+  PrivacyApi &
+  TransferApi;
 
 export function createSeafarerApi(connection: Connection): SeafarerApi {
   const httpClient = createHttpClient(connection);
@@ -17,5 +24,6 @@ export function createSeafarerApi(connection: Connection): SeafarerApi {
     ...createMessagesApi(httpClient),
     ...createAccountApi(httpClient, ''),
     ...createPrivacyApi(httpClient),
+    ...createTransferApi(httpClient),
   };
 }

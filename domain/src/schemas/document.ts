@@ -26,6 +26,10 @@ const documentShape = {
   issueDate: optionalDateField,
   expiryDate: optionalDateField,
   alertLeadDays: createIntegerField(0, LIMITS.alertLeadDays, ERROR_MESSAGES.invalid_alert_lead),
+  /** The document that this one renews. It may not have synced yet, or may have been deleted. */
+  replacesId: idField.nullable(),
+  /** Archived by hand. A renewed document is archived by its successor; see `partitionByArchived`. */
+  isArchived: z.boolean(ERROR_MESSAGES.invalid_value),
 };
 
 /** A whole document as the form holds it. The server also checks the merged result of an update with it. */
@@ -37,6 +41,8 @@ export const documentFieldsSchema = z
     issueDate: documentShape.issueDate.default(null),
     expiryDate: documentShape.expiryDate.default(null),
     alertLeadDays: documentShape.alertLeadDays.default(DEFAULT_ALERT_LEAD_DAYS),
+    replacesId: documentShape.replacesId.default(null),
+    isArchived: documentShape.isArchived.default(false),
   })
   .refine(({ issueDate, expiryDate }) => areDatesOrdered(issueDate, expiryDate), {
     when: requireValidFields('issueDate', 'expiryDate'),
@@ -51,6 +57,13 @@ export type DocumentCreate = z.output<typeof documentCreateSchema>;
 
 export const documentUpdateSchema = z.object({ ...documentShape, updatedAt: timestampField }).partial();
 export type DocumentUpdate = z.output<typeof documentUpdateSchema>;
+
+export const documentPackSchema = z.object({
+  documentIds: z
+    .array(idField)
+    .min(1, ERROR_MESSAGES.required)
+    .max(LIMITS.documentsPerSeafarer, ERROR_MESSAGES.document_limit),
+});
 
 export const pageOrderSchema = z.object({ pageIds: z.array(idField) });
 
@@ -81,6 +94,8 @@ export const documentSchema = z.object({
   issueDate: z.iso.date().nullable(),
   expiryDate: z.iso.date().nullable(),
   alertLeadDays: z.int(),
+  replacesId: z.uuid().nullable(),
+  isArchived: z.boolean(),
   imageUrl: z.string().nullable(),
   pages: z.array(storedFileSchema),
   updatedAt: z.iso.datetime(),

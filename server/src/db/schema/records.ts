@@ -29,6 +29,8 @@ export const profiles = pgTable(
     rank: text(),
     phone: text(),
     homePort: text(),
+    nearestAirport: text(),
+    availableFrom: date(),
     languages: text().array().notNull().default([]),
     summary: text(),
     nextOfKin: jsonb().$type<Profile['nextOfKin']>(),
@@ -64,6 +66,9 @@ export const documents = pgTable(
     issueDate: date(),
     expiryDate: date(),
     alertLeadDays: integer().notNull(),
+    // No foreign key: a renewal that was made offline can arrive before the document that it replaces.
+    replacesId: uuid(),
+    isArchived: boolean().notNull().default(false),
   },
   (table) => [index().on(table.userId)],
 );
