@@ -5,6 +5,8 @@ import type { TFunction } from 'i18next';
 
 export interface DateFormat {
   formatDate: (date: IsoDate) => string;
+  /** A null `end` is the present. */
+  formatPeriod: (start: IsoDate, end: IsoDate | null) => string;
   formatTime: (instant: number | string) => string;
   formatDateTime: (instant: number | string) => string;
   /** Such as `in 30 days` or `2 years ago`.  */
@@ -20,6 +22,8 @@ export function createDateFormat(t: TFunction): DateFormat {
   const monthLabels = t('dates.monthLabels').split(' ');
   return {
     formatDate: (date) => formatDate(date, monthLabels),
+    formatPeriod: (start, end) =>
+      `${formatDate(start, monthLabels)} – ${end ? formatDate(end, monthLabels) : t('assignments.noSignOff')}`,
     formatTime,
     formatDateTime: (instant) =>
       `${formatDate(toIsoDate(new Date(instant)), monthLabels)}, ${formatTime(instant)}`,

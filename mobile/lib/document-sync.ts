@@ -2,6 +2,7 @@ import { createFileCache, type FileCache } from '@/sync/file-cache';
 import { buildDocumentViews, type DocumentView } from '@/sync/outbox/document-view';
 import { openOutbox, type Outbox } from '@/sync/outbox/outbox';
 import { listUploadablePages } from '@/sync/outbox/page-sender';
+import { partitionByArchived } from '@berthbook/domain/rules/document-archive';
 import type { User } from '@berthbook/domain/schemas/auth';
 import type { DocumentRecord } from '@berthbook/domain/schemas/document';
 import { focusManager, onlineManager } from '@tanstack/react-query';
@@ -78,7 +79,8 @@ export async function startDocumentSync(
     const offlineFiles = listOfflineFiles(core);
     const { notificationsEnabled } = queryClient.getQueryData<User>(queries.user.queryKey) ?? session.user;
     // An unknown list is not an empty one: it must not cancel reminders or delete files.
-    if (getServerDocuments()) reminders.reconcile(notificationsEnabled ? documents : []);
+    if (getServerDocuments())
+      reminders.reconcile(notificationsEnabled ? partitionByArchived(documents).current : []);
     if (offlineFiles) fileCache.mirrorFiles(offlineFiles);
   }
 

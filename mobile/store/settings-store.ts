@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '@/services/device-storage/device-storage';
 import type { Language } from '@berthbook/domain/languages';
+import type { MonthMethod } from '@berthbook/domain/rules/sea-months';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -7,6 +8,7 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export interface Settings {
   theme: (typeof THEME_PREFERENCES)[number];
   areScansHeld: boolean;
+  monthMethod: MonthMethod;
   /** Null follows the device. */
   language: Language | null;
 }
@@ -14,7 +16,12 @@ export interface Settings {
 export type SettingsStore = StoreApi<Settings>;
 
 const STORAGE_KEY = 'settings';
-const DEFAULT_SETTINGS: Settings = { theme: 'system', areScansHeld: false, language: null };
+const DEFAULT_SETTINGS: Settings = {
+  theme: 'system',
+  areScansHeld: false,
+  monthMethod: 'thirtyDays',
+  language: null,
+};
 
 export async function loadSettingsStore(preferences: KeyValueStore): Promise<SettingsStore> {
   const storedSettings = JSON.parse((await preferences.readValue(STORAGE_KEY)) ?? '{}') as Partial<Settings>;

@@ -1,9 +1,7 @@
 import { createOfflineError } from '@berthbook/client/api-error';
 import type { Connection } from '@berthbook/client/http-client';
 import type { RealtimeClient } from '@berthbook/client/realtime';
-import type { AccountApi } from '@berthbook/client/account-api';
-import type { PrivacyApi } from '@berthbook/client/seafarer/privacy-api';
-import type { RecordsApi } from '@berthbook/client/seafarer/records-api';
+import type { AuthApi } from '@berthbook/client/seafarer/auth-api';
 import type { SeafarerApi } from '@berthbook/client/seafarer/seafarer-api';
 import { ERROR_MESSAGES } from '@berthbook/domain/errors';
 import { LIMITS } from '@berthbook/domain/limits';
@@ -19,7 +17,7 @@ import { createMemoryAccountApi, PUBLIC_ACCOUNT_CALLS } from './account-api';
 import { createApiError, parseRequest } from './api-errors';
 import type { BackendPlatform } from './backend-platform';
 import { guardCalls } from './guard-calls';
-import { createMemoryHiring, type MemoryHiring } from './hiring-api';
+import { createMemoryHiring } from './hiring-api';
 import { createMemoryMessaging, type MemoryMessaging } from './messaging';
 import { createUserApi } from './user-api';
 
@@ -27,7 +25,7 @@ const UNREGISTERED_USER_NAME = 'Sample Seafarer';
 
 interface Seafarer {
   user: User;
-  api: RecordsApi & AccountApi & PrivacyApi & MemoryHiring['api'] & MemoryMessaging;
+  api: Omit<SeafarerApi, keyof AuthApi> & MemoryMessaging;
   activateMembership: () => void;
 }
 

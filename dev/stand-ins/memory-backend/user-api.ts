@@ -1,4 +1,5 @@
 import type { RecordsApi } from '@berthbook/client/seafarer/records-api';
+import type { TransferApi } from '@berthbook/client/seafarer/transfer-api';
 import { toIsoDate } from '@berthbook/domain/dates/iso-date';
 import { ERROR_MESSAGES } from '@berthbook/domain/errors';
 import { conflictsWithOpenAssignment } from '@berthbook/domain/rules/service-spans';
@@ -12,7 +13,11 @@ import { applyUpdate, createRecordTable } from './record-table';
 const profileUpdateSchema = createProfileUpdateSchema(() => toIsoDate(new Date()));
 
 /** Holds one user's records and serves the calls that need a session. */
-export function createUserApi(userId: string, fullName: string, platform: BackendPlatform): RecordsApi {
+export function createUserApi(
+  userId: string,
+  fullName: string,
+  platform: BackendPlatform,
+): RecordsApi & TransferApi {
   const { generateId } = platform;
   const createdAt = new Date().toISOString();
 
@@ -25,6 +30,8 @@ export function createUserApi(userId: string, fullName: string, platform: Backen
     rank: null,
     phone: null,
     homePort: null,
+    nearestAirport: null,
+    availableFrom: null,
     languages: [],
     summary: null,
     nextOfKin: null,
@@ -56,5 +63,11 @@ export function createUserApi(userId: string, fullName: string, platform: Backen
     createAssignment: assignments.createRecord,
     updateAssignment: assignments.updateRecord,
     deleteAssignment: assignments.deleteRecord,
+
+    downloadCv: rejectUnsupportedCall,
+    downloadDocumentPack: rejectUnsupportedCall,
+    exportAssignments: rejectUnsupportedCall,
+    previewImport: rejectUnsupportedCall,
+    importAssignments: rejectUnsupportedCall,
   };
 }

@@ -106,5 +106,7 @@ const DOCUMENT_TYPE_ENTRIES = [
   { name: 'Sea Service Testimonial', category: 'other', aliases: ['Testimonial', 'Reference Letter'] },
 ] as const;
 
+export type DocumentTypeName = (typeof DOCUMENT_TYPE_ENTRIES)[number]['name'];
+
 export const DOCUMENT_TYPES: Catalogue<(typeof DOCUMENT_TYPE_ENTRIES)[number]> =
   createCatalogue(DOCUMENT_TYPE_ENTRIES);

@@ -40,4 +40,28 @@ const RANK_ENTRIES = [
   { name: 'Messman', aliases: ['Steward', 'MSM'] },
 ] as const;
 
+export type RankName = (typeof RANK_ENTRIES)[number]['name'];
+
 export const RANKS: Catalogue<(typeof RANK_ENTRIES)[number]> = createCatalogue(RANK_ENTRIES);
+
+export const DECK_OFFICERS: RankName[] = [
+  'Master',
+  'Chief Officer',
+  'Second Officer',
+  'Third Officer',
+  'Junior Officer',
+];
+export const ENGINEER_OFFICERS: RankName[] = [
+  'Chief Engineer',
+  'Second Engineer',
+  'Third Engineer',
+  'Fourth Engineer',
+];
+export const DECK_RATINGS: RankName[] = ['Bosun', 'Pumpman', 'Able Seafarer', 'Ordinary Seafarer'];
+export const ENGINE_RATINGS: RankName[] = ['Fitter', 'Motorman', 'Wiper'];
+
+/** `rank` is text as typed, such as `C/O`. */
+export function isRankAmong(rank: string, rankNames: readonly RankName[]): boolean {
+  const entry = RANKS.findEntry(rank);
+  return entry !== undefined && rankNames.includes(entry.name);
+}

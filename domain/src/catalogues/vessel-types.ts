@@ -1,3 +1,4 @@
+import { toSearchKey } from '../text';
 import { createCatalogue, type Catalogue } from './catalogue';
 
 const OIL_CHEMICAL_TANKER_NAMES = [
@@ -7,6 +8,8 @@ const OIL_CHEMICAL_TANKER_NAMES = [
   'Chemical/Oil Products Tanker',
   'Oil/Chem',
 ] as const;
+
+const OIL_CHEMICAL_TANKER_KEYS = OIL_CHEMICAL_TANKER_NAMES.map(toSearchKey);
 
 // `Panamax` is a size and a bare `Tanker` names no cargo, so neither is an alias.
 const VESSEL_TYPE_ENTRIES = [
@@ -77,3 +80,11 @@ const VESSEL_TYPE_ENTRIES = [
 
 export const VESSEL_TYPES: Catalogue<(typeof VESSEL_TYPE_ENTRIES)[number]> =
   createCatalogue(VESSEL_TYPE_ENTRIES);
+
+/** The keys of the vessel types toward which service counts. An oil/chemical tanker counts toward both. */
+export function listCreditedVesselTypeKeys(vesselType: string): string[] {
+  const isOilChemicalTanker = OIL_CHEMICAL_TANKER_KEYS.includes(toSearchKey(vesselType));
+  return (isOilChemicalTanker ? ['Oil Tanker', 'Chemical Tanker'] : [vesselType]).map(
+    VESSEL_TYPES.resolveKey,
+  );
+}

@@ -1,5 +1,6 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
 
 /** A calendar date as `YYYY-MM-DD`. String order is date order. */
@@ -33,6 +34,11 @@ export function isIsoDate(text: string): boolean {
 
 export function shiftByDays(date: IsoDate, dayCount: number): IsoDate {
   return toIsoDate(addDays(toUtcDate(date), dayCount));
+}
+
+/** A day that the target month lacks is clamped to that month's end. */
+export function shiftByMonths(date: IsoDate, monthCount: number): IsoDate {
+  return toIsoDate(addMonths(toUtcDate(date), monthCount));
 }
 
 /** Negative when `end` precedes `start`. */

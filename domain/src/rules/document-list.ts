@@ -1,6 +1,7 @@
-import { DOCUMENT_CATEGORIES, DOCUMENT_TYPES } from '../catalogues/document-types';
+import { DOCUMENT_CATEGORIES, DOCUMENT_TYPES, type DocumentCategory } from '../catalogues/document-types';
 import type { DocumentFields } from '../schemas/document';
 import { compareStrings, matchesSearchQuery } from '../text';
+import { partitionByArchived, type ArchivableDocument } from './document-archive';
 import { compareByExpiry, type Expiry } from './document-status';
 
 type ListedDocument = Pick<DocumentFields, 'category' | 'type' | 'title' | 'number' | 'issuer'> & Expiry;
@@ -29,5 +30,20 @@ export function sortByCategory<Item extends ListedDocument>(documents: readonly 
       DOCUMENT_CATEGORIES.indexOf(first.category) - DOCUMENT_CATEGORIES.indexOf(second.category) ||
       compareByExpiry(first, second) ||
       compareStrings(first.title, second.title),
+  );
+}
+
+/** The documents that match `query` by category, followed by the archived ones. */
+export function groupDocuments<Item extends ListedDocument & ArchivableDocument>(
+  documents: readonly Item[],
+  query: string,
+): (Item & { group: DocumentCategory | 'archived' })[] {
+  const { current, archived } = partitionByArchived(sortByCategory(documents));
+  return searchDocuments(
+    [
+      ...current.map((document) => ({ ...document, group: document.category })),
+      ...archived.map((document) => ({ ...document, group: 'archived' as const })),
+    ],
+    query,
   );
 }

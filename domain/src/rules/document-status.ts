@@ -17,7 +17,10 @@ export function getDocumentStatus({ expiryDate, alertLeadDays }: Expiry, today: 
 }
 
 /** Earliest expiry first; documents without an expiry date last. */
-export function compareByExpiry(first: Expiry, second: Expiry): number {
+export function compareByExpiry(
+  first: Pick<Expiry, 'expiryDate'>,
+  second: Pick<Expiry, 'expiryDate'>,
+): number {
   if (first.expiryDate === null || second.expiryDate === null) {
     return Number(first.expiryDate === null) - Number(second.expiryDate === null);
   }

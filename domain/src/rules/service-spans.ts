@@ -68,6 +68,16 @@ export function computeServiceSpans<Period extends ServicePeriod>(
   return spans;
 }
 
+/** The spans of `computeServiceSpans` without the days after `today`. */
+export function computeServedSpans<Period extends ServicePeriod>(
+  assignments: readonly Period[],
+  today: IsoDate,
+): ServiceSpan<Period>[] {
+  return computeServiceSpans(assignments, today)
+    .filter(({ start }) => start <= today)
+    .map((span) => ({ ...span, end: getEarlierDate(span.end, today) }));
+}
+
 /** The other assignments that share at least one day with `candidate`. */
 export function findOverlappingAssignments<Period extends ServicePeriod>(
   candidate: ServicePeriod,

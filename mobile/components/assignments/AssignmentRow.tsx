@@ -29,7 +29,7 @@ export function AssignmentRow({
   isLast,
 }: AssignmentRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormat();
+  const { formatDate, formatPeriod } = useDateFormat();
   const { signOn, signOff, plannedSignOff } = assignment;
   const isCurrent = isOnBoard(assignment, today);
 
@@ -58,10 +58,9 @@ export function AssignmentRow({
         <Text variant="strong">{`${assignment.rank} · ${assignment.vesselType}`}</Text>
         <Text variant="detail">{assignment.company}</Text>
         <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 border-t border-hairline pt-3">
-          <Text
-            variant="detail"
-            className="shrink text-foreground"
-          >{`${formatDate(signOn)} – ${signOff ? formatDate(signOff) : t('assignments.noSignOff')}`}</Text>
+          <Text variant="detail" className="shrink text-foreground">
+            {formatPeriod(signOn, signOff)}
+          </Text>
           <Text variant="label">{t('dates.days', { count: countSeaDays(assignment, today) })}</Text>
         </View>
         {plannedSignOff ? (

@@ -9,7 +9,9 @@ import {
 import type { Assignment } from '@berthbook/domain/schemas/assignment';
 import { useMemo, type ReactElement } from 'react';
 import { AssignmentRow } from './AssignmentRow';
+import { CurrentShipCard } from './CurrentShipCard';
 import { NoAssignments } from './NoAssignments';
+import { SpreadsheetActions } from './SpreadsheetActions';
 
 interface AssignmentTimelineProps {
   assignments: Assignment[];
@@ -24,7 +26,15 @@ export function AssignmentTimeline({ assignments, onRefresh }: AssignmentTimelin
       items={sortedAssignments}
       onRefresh={onRefresh}
       emptyState={<NoAssignments />}
-      header={assignments.length > 0 && <SeaDaysCard assignments={assignments} hasLink />}
+      header={
+        assignments.length > 0 && (
+          <>
+            <SeaDaysCard assignments={assignments} hasLink />
+            <CurrentShipCard assignments={assignments} />
+            <SpreadsheetActions />
+          </>
+        )
+      }
       renderItem={(assignment, index) => (
         <AssignmentRow
           assignment={assignment}

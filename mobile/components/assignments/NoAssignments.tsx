@@ -9,6 +9,7 @@ export function NoAssignments(): ReactElement {
   return (
     <EmptyState icon={Ship} title={t('assignments.emptyTitle')} message={t('assignments.emptyMessage')}>
       <Button label={t('assignments.addFirst')} href="/assignments/new" />
+      <Button variant="link" label={t('spreadsheet.introductionTitle')} href="/assignments/import" />
     </EmptyState>
   );
 }

@@ -1,4 +1,4 @@
-import { DateField } from '@/components/form/DateField';
+import { CheckboxField } from '@/components/form/CheckboxField';
 import { FormPage } from '@/components/form/FormPage';
 import { FormSection } from '@/components/form/FormSection';
 import { PickerField } from '@/components/form/PickerField';
@@ -9,6 +9,7 @@ import { useDocumentForm } from '@/hooks/documents/useDocumentForm';
 import { useToday } from '@/hooks/useToday';
 import type { DocumentView } from '@/sync/outbox/document-view';
 import { DOCUMENT_CATEGORIES, DOCUMENT_TYPES } from '@berthbook/domain/catalogues/document-types';
+import type { DocumentFields } from '@berthbook/domain/schemas/document';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
@@ -16,12 +17,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DocumentStatusBadge } from './DocumentStatusBadge';
 import { PagesSection } from './PagesSection';
+import { RenewalCard } from './RenewalCard';
 import { SyncStateBadge } from './SyncStateBadge';
+import { ValiditySection } from './ValiditySection';
 
-export function DocumentForm({ document }: { document?: DocumentView }): ReactElement {
+interface DocumentFormProps {
+  document?: DocumentView;
+  initialFields?: Partial<DocumentFields>;
+}
+
+export function DocumentForm({ document, initialFields }: DocumentFormProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { form, submission, pagesDraft, deleteAction, selectType } = useDocumentForm(document);
+  const { form, submission, pagesDraft, deleteAction, selectType } = useDocumentForm(document, initialFields);
+  const { replacesId } = document ?? initialFields ?? {};
   const { control } = form;
 
   return (
@@ -34,7 +43,11 @@ export function DocumentForm({ document }: { document?: DocumentView }): ReactEl
           <SyncStateBadge document={document} />
         </View>
       )}
-      <PagesSection title={document?.title ?? t('documents.newTitle')} draft={pagesDraft} />
+      <PagesSection
+        title={document?.title ?? t('documents.newTitle')}
+        draft={pagesDraft}
+        startsWithCamera={Boolean(initialFields?.type) && !replacesId}
+      />
       <FormSection title={t('documents.detailsSection')}>
         <PickerField
           control={control}
@@ -66,22 +79,16 @@ export function DocumentForm({ document }: { document?: DocumentView }): ReactEl
         />
         <TextField control={control} name="issuer" label={t('documents.issuer')} autoCapitalize="words" />
       </FormSection>
-      <FormSection title={t('documents.validitySection')}>
-        <DateField control={control} name="issueDate" label={t('documents.issueDate')} />
-        <DateField
+      <ValiditySection form={form} />
+      <RenewalCard documentId={document?.id} replacesId={replacesId} />
+      {document && (
+        <CheckboxField
           control={control}
-          name="expiryDate"
-          label={t('documents.expiryDate')}
-          hint={t('documents.expiryDateHint')}
+          name="isArchived"
+          label={t('renewal.archived')}
+          hint={t('renewal.archivedHint')}
         />
-        <TextField
-          control={control}
-          name="alertLeadDays"
-          label={t('documents.alertLead')}
-          hint={t('documents.alertLeadHint')}
-          inputMode="numeric"
-        />
-      </FormSection>
+      )}
       {document && (
         <ActionButton variant="danger" icon={Trash} label={t('common.delete')} action={deleteAction} />
       )}

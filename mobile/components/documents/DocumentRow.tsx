@@ -1,3 +1,4 @@
+import { Badge } from '@/components/ui/Badge';
 import { CARD_CLASSES } from '@/components/ui/Card';
 import { mergeClasses } from '@/components/ui/merge-classes';
 import { Picture } from '@/components/ui/Picture';
@@ -7,15 +8,24 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useThumbnailUri } from '@/hooks/useViewableFile';
 import type { DocumentView } from '@/sync/outbox/document-view';
 import type { IsoDate } from '@berthbook/domain/dates/iso-date';
+import Archive from 'lucide-react-native/icons/archive';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DocumentStatusBadge } from './DocumentStatusBadge';
 import { ExpiryText } from './ExpiryText';
 import { SyncFailureBanner } from './SyncFailureBanner';
 import { SyncStateBadge } from './SyncStateBadge';
 
-export function DocumentRow({ document, today }: { document: DocumentView; today: IsoDate }): ReactElement {
+interface DocumentRowProps {
+  document: DocumentView;
+  today: IsoDate;
+  isArchived: boolean;
+}
+
+export function DocumentRow({ document, today, isArchived }: DocumentRowProps): ReactElement {
+  const { t } = useTranslation();
   const thumbnailUri = useThumbnailUri(document.pages[0]);
   return (
     <View>
@@ -31,7 +41,11 @@ export function DocumentRow({ document, today }: { document: DocumentView; today
           {document.number ? <Text variant="detail">{document.number}</Text> : null}
           <ExpiryText expiryDate={document.expiryDate} today={today} />
           <View className="mt-1.5 flex-row flex-wrap gap-2">
-            <DocumentStatusBadge document={document} today={today} />
+            {isArchived ? (
+              <Badge icon={Archive} label={t('renewal.archived')} />
+            ) : (
+              <DocumentStatusBadge document={document} today={today} />
+            )}
             {document.syncState !== 'synced' && <SyncStateBadge document={document} />}
           </View>
         </View>

@@ -13,9 +13,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { PageTile } from './PageTile';
 
-export function PagesSection({ title, draft }: { title: string; draft: PagesDraft }): ReactElement {
+interface PagesSectionProps {
+  title: string;
+  draft: PagesDraft;
+  startsWithCamera: boolean;
+}
+
+export function PagesSection({ title, draft, startsWithCamera }: PagesSectionProps): ReactElement {
   const { t } = useTranslation();
-  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [isCameraOpen, setIsCameraOpen] = useState(startsWithCamera);
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const { pages, pickAction, remainingPageCount } = draft;
 

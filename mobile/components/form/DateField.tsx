@@ -50,7 +50,7 @@ export function DateField<Values extends FieldValues, Output>({
         onBlur={() => setTypedText(null)}
         accessory={
           <CalendarButton
-            label={t('form.openCalendar')}
+            label={`${t('form.openCalendar')}: ${label}`}
             date={date}
             onChange={(pickedDate: IsoDate) => onChange(pickedDate)}
           />

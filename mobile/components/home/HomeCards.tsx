@@ -1,9 +1,11 @@
+import { CurrentShipCard } from '@/components/assignments/CurrentShipCard';
 import { RemindersOffBanner } from '@/components/documents/RemindersOffBanner';
 import { SeaDaysCard } from '@/components/sea-time/SeaDaysCard';
 import { EmailConfirmationBanner } from '@/components/settings/EmailConfirmationBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useDocuments } from '@/hooks/documents/useDocuments';
 import type { HomeOverview } from '@/hooks/home/useHomeOverview';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useToday } from '@/hooks/useToday';
@@ -22,7 +24,7 @@ export function HomeCards({ profile, documents, assignments }: HomeOverview): Re
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   const today = useToday();
-  const failedCount = documents.filter(({ syncState }) => syncState === 'failed').length;
+  const failedCount = useDocuments().data?.filter(({ syncState }) => syncState === 'failed').length ?? 0;
   const completeness = computeCompleteness(profile, documents.length, assignments.length);
   return (
     <>
@@ -39,6 +41,7 @@ export function HomeCards({ profile, documents, assignments }: HomeOverview): Re
       )}
       <ExpiringDocumentsCard documents={documents} />
       <SeaDaysCard assignments={assignments} hasLink />
+      <CurrentShipCard assignments={assignments} />
       <EmailConfirmationBanner />
       <CompletenessCard completeness={completeness} />
       <UnreadMessagesCard />

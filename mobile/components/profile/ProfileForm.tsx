@@ -55,6 +55,7 @@ export function ProfileForm({ profile, introduction, navigateAfterSave }: Profil
       </FormSection>
       <FormSection title={t('profile.careerSection')}>
         <PickerField control={control} name="rank" label={t('profile.rank')} catalogue={RANKS} />
+        <DateField control={control} name="availableFrom" label={t('availability.availableFrom')} />
         <TextField
           control={control}
           name="summary"
@@ -73,6 +74,12 @@ export function ProfileForm({ profile, introduction, navigateAfterSave }: Profil
           autoComplete="tel"
         />
         <TextField control={control} name="homePort" label={t('profile.homePort')} autoCapitalize="words" />
+        <TextField
+          control={control}
+          name="nearestAirport"
+          label={t('availability.nearestAirport')}
+          autoCapitalize="words"
+        />
       </FormSection>
       <FormSection title={t('profile.nextOfKinSection')}>
         <TextField

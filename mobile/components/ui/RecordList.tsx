@@ -9,7 +9,7 @@ const COLUMN_CLASSES = 'w-full max-w-column self-center px-4';
 interface RecordListProps<Item> {
   items: readonly Item[];
   renderItem: (item: Item, index: number) => ReactNode;
-  onRefresh: () => Promise<unknown>;
+  onRefresh?: () => Promise<unknown>;
   emptyState: ReactNode;
   header?: ReactNode;
   onEndReached?: () => void;
@@ -23,9 +23,10 @@ export function RecordList<Item extends { id: string }>({
   header,
   onEndReached,
 }: RecordListProps<Item>): ReactElement {
+  const refreshProps = usePullToRefresh(onRefresh);
   return (
     <FlashList
-      {...usePullToRefresh(onRefresh)}
+      {...(onRefresh && refreshProps)}
       data={items}
       onEndReached={onEndReached}
       keyExtractor={({ id }) => id}

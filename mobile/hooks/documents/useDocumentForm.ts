@@ -32,6 +32,8 @@ function toFormValues(document: Partial<DocumentFields> = {}): DocumentFormValue
     issueDate: document.issueDate ?? '',
     expiryDate: document.expiryDate ?? '',
     alertLeadDays: String(document.alertLeadDays ?? DEFAULT_ALERT_LEAD_DAYS),
+    replacesId: document.replacesId ?? null,
+    isArchived: document.isArchived ?? false,
   };
 }
 
@@ -39,7 +41,10 @@ function returnToList(): void {
   navigateBack('/documents');
 }
 
-export function useDocumentForm(document: DocumentView | undefined): DocumentFormState {
+export function useDocumentForm(
+  document: DocumentView | undefined,
+  initialFields?: Partial<DocumentFields>,
+): DocumentFormState {
   const { t } = useTranslation();
   const { device, queryClient, queries } = useSessionScope();
   const { findDocument, saveDocument, deleteDocument } = useDocumentWrites();
@@ -49,7 +54,7 @@ export function useDocumentForm(document: DocumentView | undefined): DocumentFor
   const recordForm = useRecordForm({
     schema: documentFieldsSchema,
     record: document,
-    toFormValues,
+    toFormValues: (record) => toFormValues(record ?? initialFields),
     saveRecord: async (fields, baseUpdatedAt, hasFieldChanges) => {
       const { changes } = pagesDraft;
       await saveDocument({

@@ -1,6 +1,6 @@
 import { useMemberships } from '@/hooks/accounts/useMemberships';
 import { useAssignments } from '@/hooks/assignments/useAssignments';
-import { useDocuments } from '@/hooks/documents/useDocuments';
+import { useCurrentDocuments } from '@/hooks/documents/useCurrentDocuments';
 import { useUnreadCount } from '@/hooks/messages/useThreads';
 import { useSessionScope } from '@/lib/session-context';
 import { useQuery } from '@tanstack/react-query';
@@ -10,7 +10,7 @@ export function useAreaCounts(): Record<string, number | string | undefined> {
   const jobList = useQuery(useSessionScope().queries.jobs).data;
   return {
     accounts: useMemberships().data?.filter(({ status }) => status !== 'left').length,
-    documents: useDocuments().data?.length,
+    documents: useCurrentDocuments().data?.length,
     assignments: useAssignments().data?.length,
     jobs: jobList?.nextCursor ? `${jobList.items.length}+` : jobList?.items.length,
     messages: useUnreadCount(),

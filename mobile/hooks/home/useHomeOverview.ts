@@ -1,5 +1,5 @@
 import { useAssignments } from '@/hooks/assignments/useAssignments';
-import { useDocuments } from '@/hooks/documents/useDocuments';
+import { useCurrentDocuments } from '@/hooks/documents/useCurrentDocuments';
 import { useProfile } from '@/hooks/profile/useProfile';
 import { combineQueryStates, type QueryState } from '@/hooks/query-state';
 import type { DocumentView } from '@/sync/outbox/document-view';
@@ -15,7 +15,7 @@ export interface HomeOverview {
 
 export function useHomeOverview(): QueryState<HomeOverview> {
   const queryClient = useQueryClient();
-  const queries = [useProfile(), useDocuments(), useAssignments()] as const;
+  const queries = [useProfile(), useCurrentDocuments(), useAssignments()] as const;
   const [{ data: profile }, { data: documents }, { data: assignments }] = queries;
   const overview = profile && documents && assignments && { profile, documents, assignments };
   return {

@@ -22,6 +22,8 @@ function toFormValues(profile: Profile): ProfileFormValues {
     rank: profile.rank ?? '',
     phone: profile.phone ?? '',
     homePort: profile.homePort ?? '',
+    nearestAirport: profile.nearestAirport ?? '',
+    availableFrom: profile.availableFrom ?? '',
     languages: profile.languages.join(', '),
     summary: profile.summary ?? '',
     nextOfKin: profile.nextOfKin ?? { name: '', phone: '' },

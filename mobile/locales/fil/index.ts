@@ -1,5 +1,6 @@
 import { account } from './account';
 import { assignments } from './assignments';
+import { career } from './career';
 import { common } from './common';
 import { documents } from './documents';
 import { errors } from './errors';
@@ -19,6 +20,7 @@ export const translation = {
   ...scanner,
   ...reminders,
   ...assignments,
+  ...career,
   ...hiring,
   ...messages,
   ...reference,

@@ -1,6 +1,5 @@
 import type { UploadSource } from '@berthbook/client/upload-form';
 import { File, FileMode } from 'expo-file-system';
-import type { LocalFile } from './media-service';
 
 export async function readFileHead(uri: string, byteCount: number): Promise<Uint8Array> {
   const handle = new File(uri).open(FileMode.ReadOnly);
@@ -26,6 +25,9 @@ export async function getFileSize(uri: string): Promise<number> {
 export async function openUploadSource({
   uri,
   contentType,
-}: Pick<LocalFile, 'uri' | 'contentType'>): Promise<UploadSource> {
+}: {
+  uri: string;
+  contentType: string;
+}): Promise<UploadSource> {
   return { uri, name: 'upload', type: contentType };
 }

@@ -21,7 +21,7 @@ export interface MediaService {
   pickFiles: (source: MediaSource, options: { allowsMultiple: boolean }) => Promise<string[]>;
   /** Compresses an image to JPEG and leaves a PDF unchanged. Rejects with a `DeviceError`. */
   prepareFile: (uri: string, options: EncodeOptions) => Promise<LocalFile>;
-  openUploadSource: (file: Pick<LocalFile, 'uri' | 'contentType'>) => Promise<UploadSource>;
+  openUploadSource: (file: { uri: string; contentType: string }) => Promise<UploadSource>;
   /** Resolves to the digest in lowercase hexadecimal. */
   computeSha256: (uri: string) => Promise<string>;
   deleteTemporaryFile: (uri: string) => Promise<void>;

@@ -1,4 +1,5 @@
 import { AreaScreen } from '@/components/navigation/AreaScreen';
+import { CvCard } from '@/components/profile/CvCard';
 import { ProfileForm } from '@/components/profile/ProfileForm';
 import { QueryGate } from '@/components/ui/QueryGate';
 import { useProfile } from '@/hooks/profile/useProfile';
@@ -9,7 +10,9 @@ export default function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <AreaScreen title={t('profile.title')}>
-      <QueryGate query={useProfile()}>{(profile) => <ProfileForm profile={profile} />}</QueryGate>
+      <QueryGate query={useProfile()}>
+        {(profile) => <ProfileForm profile={profile} introduction={<CvCard fullName={profile.fullName} />} />}
+      </QueryGate>
     </AreaScreen>
   );
 }

@@ -2,6 +2,7 @@ import { DOCUMENT_CATEGORIES } from '@berthbook/domain/catalogues/document-types
 import type { Profile } from '@berthbook/domain/schemas/profile';
 import { isNull, relations } from 'drizzle-orm';
 import {
+  boolean,
   date,
   index,
   integer,
