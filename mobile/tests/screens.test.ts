@@ -133,7 +133,7 @@ describe('profile', () => {
 
   test("the platform's calendar fills in a date field", async () => {
     await renderSignedInApp('/profile');
-    await pressControl(/^Calendar/);
+    await pressControl('Calendar: Date of birth');
     await pickCalendarDate(new Date('1992-02-29T00:00:00'));
     expect(screen.getByLabelText('Date of birth')).toHaveDisplayValue('29 Feb 1992');
   });

@@ -34,7 +34,7 @@ export const career = {
     toSignOff: 'To sign-off',
     overdue: 'Past planned sign-off',
     planSignOff: 'Add your planned sign-off',
-    lapsing: 'Not valid until sign-off',
+    lapsing: 'Lapsing before sign-off',
     limitWarning: 'MLC 2006 allows {{months}} months on board at a stretch. For you that ends on {{date}}.',
   },
   checklist: {
