@@ -78,6 +78,32 @@ export const ERROR_MESSAGES = {
 
   pack_too_large: `A document pack holds at most ${LIMITS.documentPackBytes / MEBIBYTE} MB. Choose fewer documents.`,
 
+  spreadsheet_too_large: `This spreadsheet is larger than ${LIMITS.spreadsheetBytes / MEBIBYTE} MB, or ${LIMITS.spreadsheetUnpackedBytes / MEBIBYTE} MB unpacked. Copy your sea service into a new file.`,
+  spreadsheet_row_limit: `This spreadsheet has more than ${LIMITS.spreadsheetRows} rows, or cells far outside its table. Copy your sea service into a new file.`,
+  spreadsheet_unreadable:
+    'This is not an XLSX file or a CSV file in UTF-8. Open it in your spreadsheet app and save it as XLSX or “CSV UTF-8”.',
+  spreadsheet_format_unsupported:
+    'XLS, ODS and password-protected files cannot be read. Save a copy as XLSX or “CSV UTF-8”, without a password.',
+  spreadsheet_header_missing:
+    'No column headings were found. Use a CSV or XLSX file with these headings: Company, Rank, Vessel Name, Vessel Type, Signed On, Signed Off.',
+  import_column_missing: 'This column is missing. Add it, or give its column this heading.',
+  import_columns_conflict:
+    'Another column gives a different value for this. Rename or remove one of the two.',
+  import_date_order_mismatch:
+    'Day and month are the other way round here. Write the month in letters, such as 14 Mar 2027.',
+  import_power_not_kw: 'This is horsepower. Give the power in kW (1 BHP is about 0.746 kW).',
+  import_power_column_skipped:
+    'This column is left out, because it may be horsepower. Give engine power in a column headed “kW”.',
+  import_sheet_skipped:
+    'Only the first sheet with sea service is read. Save this sheet as its own file and import it next.',
+  import_quote_unbalanced:
+    'A quotation mark in this row has no partner, so rows below it may be missing too. Remove it.',
+  import_surplus_cells:
+    'This row has more cells than there are headings. Look for a comma or semicolon inside a value.',
+  import_not_assignment: 'This row has only one cell filled in, so it is not read as an assignment.',
+  import_differs_from_saved:
+    'This ship and sign-on date are already saved with another rank or sign-off. Edit that assignment instead.',
+
   validation_failed: 'Some fields need correcting.',
   malformed_request: 'The request body could not be read.',
   body_too_large: `The request is larger than ${LIMITS.jsonBodyBytes / MEBIBYTE} MB.`,

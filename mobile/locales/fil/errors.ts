@@ -78,6 +78,35 @@ export const errors = {
     thread_read_only: 'Mababasa na lang ang usapang ito.',
     attachment_limit: `Naabot na ng mga attachment ng kumpanya mo ang limitasyong ${LIMITS.attachmentBytesPerCompany / GIBIBYTE} GB.`,
 
+    pack_too_large: `Hanggang ${LIMITS.documentPackBytes / MEBIBYTE} MB lang ang isang pack ng dokumento. Pumili ng mas kaunting dokumento.`,
+
+    spreadsheet_too_large: `Lampas sa ${LIMITS.spreadsheetBytes / MEBIBYTE} MB ang spreadsheet na ito, o ${LIMITS.spreadsheetUnpackedBytes / MEBIBYTE} MB kapag na-unpack. Kopyahin ang sea service mo sa bagong file.`,
+    spreadsheet_row_limit: `Lampas sa ${LIMITS.spreadsheetRows} row ang spreadsheet na ito, o may mga cell na malayo sa table. Kopyahin ang sea service mo sa bagong file.`,
+    spreadsheet_unreadable:
+      'Hindi ito XLSX o CSV na naka-UTF-8. Buksan ito sa spreadsheet app at i-save bilang XLSX o “CSV UTF-8”.',
+    spreadsheet_format_unsupported:
+      'Hindi mababasa ang XLS, ODS at mga file na may password. Mag-save ng kopya bilang XLSX o “CSV UTF-8” na walang password.',
+    spreadsheet_header_missing:
+      'Walang nakitang heading ng column. Gumamit ng CSV o XLSX na may ganitong mga heading: Company, Rank, Vessel Name, Vessel Type, Signed On, Signed Off.',
+    import_column_missing:
+      'Wala ang column na ito. Idagdag ito, o gamitin ang heading na ito sa tamang column.',
+    import_columns_conflict:
+      'Iba ang nakalagay para dito sa isa pang column. Palitan ang pangalan o alisin ang isa sa dalawa.',
+    import_date_order_mismatch:
+      'Baligtad dito ang araw at buwan. Isulat sa letra ang buwan, gaya ng 14 Mar 2027.',
+    import_power_not_kw: 'Horsepower ito. Ilagay ang lakas sa kW (ang 1 BHP ay mga 0.746 kW).',
+    import_power_column_skipped:
+      'Hindi isinama ang column na ito dahil maaaring horsepower ito. Ilagay ang lakas ng makina sa column na “kW”.',
+    import_sheet_skipped:
+      'Ang unang sheet lang na may sea service ang binabasa. I-save ang sheet na ito bilang hiwalay na file at i-import pagkatapos.',
+    import_quote_unbalanced:
+      'May panipi sa row na ito na walang kapares, kaya maaaring kulang din ang mga row sa ibaba. Alisin ito.',
+    import_surplus_cells:
+      'Mas marami ang cell sa row na ito kaysa sa mga heading. Tingnan kung may kuwit o tuldok-kuwit sa loob ng isang value.',
+    import_not_assignment: 'Isang cell lang ang may laman sa row na ito, kaya hindi ito binasa bilang sampa.',
+    import_differs_from_saved:
+      'Naka-save na ang barko at petsa ng sign-on na ito na may ibang ranggo o sign-off. Ang sampang iyon na lang ang i-edit.',
+
     validation_failed: 'May mga field na kailangang itama.',
     malformed_request: 'Hindi mabasa ang request.',
     body_too_large: `Lampas sa ${LIMITS.jsonBodyBytes / MEBIBYTE} MB ang request.`,

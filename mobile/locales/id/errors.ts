@@ -77,6 +77,34 @@ export const errors = {
     thread_read_only: 'Percakapan ini hanya bisa dibaca.',
     attachment_limit: `Lampiran perusahaan Anda sudah mencapai batas ${LIMITS.attachmentBytesPerCompany / GIBIBYTE} GB.`,
 
+    pack_too_large: `Paket dokumen maksimal ${LIMITS.documentPackBytes / MEBIBYTE} MB. Pilih lebih sedikit dokumen.`,
+
+    spreadsheet_too_large: `Spreadsheet ini lebih besar dari ${LIMITS.spreadsheetBytes / MEBIBYTE} MB, atau ${LIMITS.spreadsheetUnpackedBytes / MEBIBYTE} MB setelah diekstrak. Salin masa layar Anda ke file baru.`,
+    spreadsheet_row_limit: `Spreadsheet ini berisi lebih dari ${LIMITS.spreadsheetRows} baris, atau sel yang jauh di luar tabel. Salin masa layar Anda ke file baru.`,
+    spreadsheet_unreadable:
+      'Ini bukan file XLSX atau CSV dalam UTF-8. Buka di aplikasi spreadsheet, lalu simpan sebagai XLSX atau “CSV UTF-8”.',
+    spreadsheet_format_unsupported:
+      'File XLS, ODS, dan file berkata sandi tidak bisa dibaca. Simpan salinannya sebagai XLSX atau “CSV UTF-8” tanpa kata sandi.',
+    spreadsheet_header_missing:
+      'Judul kolom tidak ditemukan. Gunakan file CSV atau XLSX dengan judul berikut: Company, Rank, Vessel Name, Vessel Type, Signed On, Signed Off.',
+    import_column_missing: 'Kolom ini tidak ada. Tambahkan, atau pakai judul ini pada kolom yang sesuai.',
+    import_columns_conflict:
+      'Kolom lain berisi nilai berbeda untuk ini. Ganti nama atau hapus salah satunya.',
+    import_date_order_mismatch:
+      'Urutan tanggal dan bulan di sini terbalik. Tulis bulan dengan huruf, misalnya 14 Mar 2027.',
+    import_power_not_kw: 'Ini tenaga kuda. Isi daya dalam kW (1 BHP sekitar 0,746 kW).',
+    import_power_column_skipped:
+      'Kolom ini dilewati karena mungkin berisi tenaga kuda. Isi daya mesin di kolom berjudul “kW”.',
+    import_sheet_skipped:
+      'Hanya lembar pertama berisi masa layar yang dibaca. Simpan lembar ini sebagai file tersendiri, lalu impor.',
+    import_quote_unbalanced:
+      'Tanda kutip di baris ini tidak berpasangan, sehingga baris di bawahnya mungkin ikut hilang. Hapus tanda itu.',
+    import_surplus_cells:
+      'Sel di baris ini lebih banyak daripada judul kolom. Periksa koma atau titik koma di dalam nilai.',
+    import_not_assignment: 'Hanya satu sel yang terisi di baris ini, jadi tidak dibaca sebagai penugasan.',
+    import_differs_from_saved:
+      'Kapal dan tanggal sign on ini sudah tersimpan dengan jabatan atau sign off lain. Ubah penugasan tersebut.',
+
     validation_failed: 'Beberapa isian perlu diperbaiki.',
     malformed_request: 'Isi permintaan tidak bisa dibaca.',
     body_too_large: `Permintaan lebih besar dari ${LIMITS.jsonBodyBytes / MEBIBYTE} MB.`,

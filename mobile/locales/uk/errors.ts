@@ -76,6 +76,34 @@ export const errors = {
     thread_read_only: 'Цей чат доступний лише для читання.',
     attachment_limit: `Вкладення вашої компанії досягли ліміту в ${LIMITS.attachmentBytesPerCompany / GIBIBYTE} ГБ.`,
 
+    pack_too_large: `Пакет документів вміщує не більше ${LIMITS.documentPackBytes / MEBIBYTE} МБ. Виберіть менше документів.`,
+
+    spreadsheet_too_large: `Таблиця більша за ${LIMITS.spreadsheetBytes / MEBIBYTE} МБ або за ${LIMITS.spreadsheetUnpackedBytes / MEBIBYTE} МБ після розпакування. Скопіюйте свій стаж у новий файл.`,
+    spreadsheet_row_limit: `У файлі понад ${LIMITS.spreadsheetRows} рядків або є клітинки далеко за межами таблиці. Скопіюйте свій стаж у новий файл.`,
+    spreadsheet_unreadable:
+      'Це не файл XLSX чи CSV у кодуванні UTF-8. Відкрийте його в редакторі таблиць і збережіть як XLSX або «CSV UTF-8».',
+    spreadsheet_format_unsupported:
+      'Файли XLS, ODS і файли з паролем не підтримуються. Збережіть копію як XLSX або «CSV UTF-8» без пароля.',
+    spreadsheet_header_missing:
+      'Заголовків стовпців не знайдено. Потрібен файл CSV або XLSX із такими заголовками: Company, Rank, Vessel Name, Vessel Type, Signed On, Signed Off.',
+    import_column_missing: 'Цього стовпця немає. Додайте його або дайте цей заголовок відповідному стовпцю.',
+    import_columns_conflict:
+      'В іншому стовпці для цього вказано інше значення. Перейменуйте або видаліть один із них.',
+    import_date_order_mismatch:
+      'Тут день і місяць стоять в іншому порядку. Напишіть місяць англійською, наприклад 14 Mar 2027.',
+    import_power_not_kw: 'Це кінські сили. Укажіть потужність у кВт (1 BHP — близько 0,746 кВт).',
+    import_power_column_skipped:
+      'Цей стовпець пропущено, бо в ньому можуть бути кінські сили. Укажіть потужність у стовпці «kW».',
+    import_sheet_skipped:
+      'Читається лише перший аркуш зі стажем. Збережіть цей аркуш окремим файлом та імпортуйте його.',
+    import_quote_unbalanced:
+      'У цьому рядку є непарні лапки, тому рядки нижче теж може бути пропущено. Приберіть їх.',
+    import_surplus_cells:
+      'У цьому рядку більше клітинок, ніж заголовків. Пошукайте кому або крапку з комою всередині значення.',
+    import_not_assignment: 'У цьому рядку заповнено лише одну клітинку, тому він не вважається контрактом.',
+    import_differs_from_saved:
+      'Це судно з цією датою посадки вже збережено з іншою посадою або датою списання. Відредагуйте той контракт.',
+
     validation_failed: 'Деякі поля потрібно виправити.',
     malformed_request: 'Не вдалося прочитати запит.',
     body_too_large: `Запит більший за ${LIMITS.jsonBodyBytes / MEBIBYTE} МБ.`,

@@ -7,25 +7,34 @@ import { ApiError } from '../api-error';
 import { withTemporaryFile } from '../files/temporary-files';
 
 const MULTIPART_ENVELOPE_BYTES = 64 * 1024;
-const MAX_REQUEST_BYTES = LIMITS.fileBytes + MULTIPART_ENVELOPE_BYTES;
-// busboy emits `limit` when a file reaches `fileSize`, not when it exceeds it.
-const PARSER_LIMITS = { files: 1, fileSize: LIMITS.fileBytes + 1, fields: 16, fieldSize: 1024 };
+const PARSER_LIMITS = { files: 1, fields: 16, fieldSize: 1024 };
+
+export interface UploadLimit {
+  maxBytes: number;
+  createError: () => ApiError;
+}
+
+const FILE_LIMIT: UploadLimit = {
+  maxBytes: LIMITS.fileBytes,
+  createError: () => new ApiError('file_too_large'),
+};
 
 interface Upload {
   filePath: string;
   fields: Record<string, string>;
 }
 
-function createParser({ headers }: IncomingMessage): Busboy {
+function createParser({ headers }: IncomingMessage, maxBytes: number): Busboy {
   try {
-    return busboy({ headers, limits: PARSER_LIMITS });
+    // busboy emits `limit` when a file reaches `fileSize`, not when it exceeds it.
+    return busboy({ headers, limits: { ...PARSER_LIMITS, fileSize: maxBytes + 1 } });
   } catch {
     throw new ApiError('malformed_request');
   }
 }
 
-function receiveUpload(request: IncomingMessage, filePath: string): Promise<Upload> {
-  const parser = createParser(request);
+function receiveUpload(request: IncomingMessage, filePath: string, limit: UploadLimit): Promise<Upload> {
+  const parser = createParser(request, limit.maxBytes);
   const fields: Upload['fields'] = {};
   let fileWrite: Promise<void> | undefined;
 
@@ -35,7 +44,7 @@ function receiveUpload(request: IncomingMessage, filePath: string): Promise<Uplo
     parser.on('field', (name, value) => (fields[name] = value));
     parser.on('filesLimit', rejectAsMalformed);
     parser.on('file', (_name, fileStream) => {
-      fileStream.on('limit', () => reject(new ApiError('file_too_large')));
+      fileStream.on('limit', () => reject(limit.createError()));
       fileWrite = pipeline(fileStream, createWriteStream(filePath)).catch(reject);
     });
     parser.on('finish', () => {
@@ -56,7 +65,9 @@ function receiveUpload(request: IncomingMessage, filePath: string): Promise<Uplo
 export async function withUpload<Result>(
   request: IncomingMessage,
   handleUpload: (upload: Upload) => Promise<Result>,
+  limit: UploadLimit = FILE_LIMIT,
 ): Promise<Result> {
-  if (Number(request.headers['content-length']) > MAX_REQUEST_BYTES) throw new ApiError('file_too_large');
-  return withTemporaryFile(async (filePath) => handleUpload(await receiveUpload(request, filePath)));
+  const maxRequestBytes = limit.maxBytes + MULTIPART_ENVELOPE_BYTES;
+  if (Number(request.headers['content-length']) > maxRequestBytes) throw limit.createError();
+  return withTemporaryFile(async (filePath) => handleUpload(await receiveUpload(request, filePath, limit)));
 }

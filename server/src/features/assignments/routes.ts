@@ -16,6 +16,7 @@ import {
 import { createRouter, type Router } from '../../core/http/router';
 import type { Services } from '../../core/services';
 import { createAssignmentOperations } from './operations';
+import { createTransferRoutes } from './transfer-routes';
 
 const listAssignmentsRoute = createRoute({
   ...SEAFARER_ONLY,
@@ -59,6 +60,9 @@ const deleteAssignmentRoute = createRoute({
 export function createAssignmentRoutes(services: Services): Router {
   const routes = createRouter();
   const operations = createAssignmentOperations(services);
+
+  // Mounted first, so that `/assignments/{id}` does not match `/assignments/export`.
+  routes.route('/', createTransferRoutes(services));
 
   routes.get(listAssignmentsRoute.path, compressWithEtag);
   routes.openapi(listAssignmentsRoute, async (c) => {
