@@ -13,6 +13,7 @@ const OPEN_SIGN_OFF_PATTERN =
   /^((to|till|until|upto)?(present|now|date)|current|ongoing|(still|currently)?(on|a)board)$/;
 const NO_VALUE_PATTERN = /^(\p{Pd}+|n\/?a|n\.a\.|nil|none|null|unknown)$/iu;
 const ZERO_FRACTION_PATTERN = /[.,]00?$/;
+const SCIENTIFIC_PATTERN = /^(\d)[.,](\d+)e\+?(\d{1,2})$/i;
 const HORSEPOWER_PATTERN = /(hp|ps)$/i;
 /** The units and separators that may be removed from each numeric field. */
 const NUMBER_NOISE_PATTERNS: Partial<Record<FieldName, RegExp>> = {
@@ -47,6 +48,13 @@ function normalizeDate(text: string, dateOrder: DateOrder | undefined): FieldInp
   return date ? { text: date } : { errorCode: 'import_date_order_mismatch' };
 }
 
+/** Leaves `4.46E+04` as it is, because a spreadsheet has rounded its last digits away. */
+function expandScientificNotation(text: string): string {
+  return text.replace(SCIENTIFIC_PATTERN, (match, digit: string, fraction: string, exponent: string) =>
+    fraction.length < Number(exponent) ? match : String(Number(`${digit}.${fraction}e${exponent}`)),
+  );
+}
+
 function normalizeValue(field: FieldName, text: string, dateOrder: DateOrder | undefined): FieldInput {
   if (text === '') return { text };
   if (field === 'signOff' && OPEN_SIGN_OFF_PATTERN.test(toSearchKey(text))) return { text: '' };
@@ -57,7 +65,8 @@ function normalizeValue(field: FieldName, text: string, dateOrder: DateOrder | u
   const noisePattern = NUMBER_NOISE_PATTERNS[field];
   if (!noisePattern) return { text: unescapeCsvText(text) };
   if (NO_VALUE_PATTERN.test(text)) return { text: '' };
-  return { text: text.replace(noisePattern, '').trim().replace(ZERO_FRACTION_PATTERN, '') };
+  const numberText = text.normalize('NFKC').replace(noisePattern, '').trim();
+  return { text: expandScientificNotation(numberText).replace(ZERO_FRACTION_PATTERN, '') };
 }
 
 function readField(header: Header, row: SheetRow, field: FieldName, dateOrder?: DateOrder): FieldInput {

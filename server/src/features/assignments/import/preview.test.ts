@@ -77,6 +77,8 @@ test.each([
 test.each([
   ['GT', '"32,987.00"', { grossTonnage: 32987 }],
   ['GT,GRT', ',32.000', { grossTonnage: 32000 }],
+  ['IMO,GT', '9.319466E+06,3.298700E+04', { imo: '9319466', grossTonnage: 32987 }],
+  ['IMO', '９３１９４６６', { imo: '9319466' }],
   ['IMO', 'N/A', { imo: null }],
   ['BHP,kW', '12000,8950 kW', { enginePowerKw: 8950 }],
   ['Type', 'Contract', { vesselType: 'Tug' }],
@@ -90,6 +92,7 @@ test.each([
 test.each([
   ['Main Engine (BHP)', '12000', 'import_power_column_skipped', [EXPECTED]],
   ['kW/BHP', '12000', 'import_power_column_skipped', [EXPECTED]],
+  ['GT', '4.46E+04', 'invalid_quantity', []],
   ['kW', '12000 BHP', 'import_power_not_kw', []],
   ['GT,GRT', '100,200', 'import_columns_conflict', []],
 ])('reports the columns %s with %s as %s', async (columns, values, code, rows) => {

@@ -13,7 +13,7 @@ const WORKBOOK_PART_PATTERN = /^(?!xl\/externalLinks\/).*\.(xml|rels)$/;
 const EMPTY_CELL_PATTERN = /<(\w+:)?c\s[^<>]*(\/>|><\/(\w+:)?c>)/g;
 const EMPTY_ROW_PATTERN = /<(\w+:)?row\s[^<>]*(\/>|>\s*<\/(\w+:)?row>)/g;
 const ERROR_CELL_PATTERN = /(<(?:\w+:)?c\s[^<>]*\bt=)"e"/g;
-const ADDRESS_PATTERN = /\br\s*=\s*["']([A-Z]*)([^"']*)/g;
+const ADDRESS_PATTERN = /\sr\s*=\s*["']([A-Z]*)([^"']*)/g;
 
 /** Counts the bytes as they inflate, because the sizes that an archive declares can be false. */
 function unpackParts(bytes: Uint8Array): Map<string, Uint8Array[]> {
