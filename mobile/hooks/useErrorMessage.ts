@@ -18,7 +18,8 @@ export function useErrorMessage(): ErrorMessages {
   }
 
   function describeError(error: unknown): string {
-    if (error instanceof ApiError) return translateMessage(error.message);
+    // A field's message names the cause; the message of the whole error may not.
+    if (error instanceof ApiError) return translateMessage(Object.values(error.fields)[0] ?? error.message);
     return t(error instanceof DeviceError ? `errors.${error.code}` : 'errors.unexpected');
   }
 

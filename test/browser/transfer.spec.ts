@@ -47,6 +47,11 @@ test('importing an export adds nothing', async ({ page }) => {
   await expect(getControl(page, 'Save')).toBeDisabled();
 });
 
+test('a file that is no spreadsheet is refused with what to do', async ({ page }) => {
+  await previewImport(page, Buffer.from('%PDF-1.7\n\xff\xfe', 'latin1'));
+  await expect(page.getByRole('alert')).toContainText('XLSX');
+});
+
 test('Profile shares the CV as a PDF', async ({ page }) => {
   await page.goto('/profile');
   expect((await downloadFile(page, 'Share CV')).toString('latin1', 0, 5)).toBe('%PDF-');
