@@ -100,8 +100,21 @@ describe('revalidation', () => {
   });
 
   test('counts only the last 5 years', () => {
-    const assignments = buildAssignments([['2/O', 900]], '2022-12-01');
+    const assignments = buildAssignments([['2/O', 900]], '2022-12-31');
+    expect(findGoal('revalidation', '2/O', assignments).conditions[0].served).toEqual({
+      months: 12,
+      days: 4,
+    });
+  });
+
+  test('needs only the missing days while the served ones stay in the window', () => {
+    const assignments = buildAssignments([['2/O', 334]], '2024-12-01');
     expect(findGoal('revalidation', '2/O', assignments).remainingDays).toBe(26);
+  });
+
+  test('does not rely on days that leave the window before the missing ones are served', () => {
+    const assignments = buildAssignments([['2/O', 334]], '2022-12-01');
+    expect(findGoal('revalidation', '2/O', assignments).remainingDays).toBe(90);
   });
 
   test('does not count duties that do not fit the certificate', () => {

@@ -84,25 +84,44 @@ export function computeTicketProgress<Service extends SeaService>(
 ): TicketProgress<Service>[] {
   const servedSpans = computeServedSpans(career.assignments, today);
 
-  function findFirstCountedDate({ windowMonths, sinceTicket }: ServiceCondition): IsoDate | null {
-    if (windowMonths) return shiftByDays(shiftByMonths(today, -windowMonths), 1);
+  function findFirstCountedDate(
+    { windowMonths, sinceTicket }: ServiceCondition,
+    date: IsoDate,
+  ): IsoDate | null {
+    if (windowMonths) return shiftByDays(shiftByMonths(date, -windowMonths), 1);
     return (
       career.currentDocuments.find(({ type }) => DOCUMENT_TYPES.resolveName(type) === sinceTicket)
         ?.issueDate ?? null
     );
   }
 
-  function measureCondition(condition: ServiceCondition): ConditionProgress<Service> {
-    const firstDate = findFirstCountedDate(condition);
-    const countedSpans = servedSpans
+  /** The served spans that still count toward `condition` on `date`. */
+  function listCountedSpans(condition: ServiceCondition, date: IsoDate): ServiceSpan<Service>[] {
+    const firstDate = findFirstCountedDate(condition, date);
+    return servedSpans
       .map((span) => ({ ...span, start: getLaterDate(span.start, firstDate ?? span.start) }))
       .filter(({ assignment, start, end }) => start <= end && matchesCondition(assignment, condition));
-    const served = measureService(countedSpans, method);
+  }
+
+  /** Assumes continuous service from tomorrow, during which the oldest days drop out of `windowMonths`. */
+  function countRemainingDays(condition: ServiceCondition): number {
+    let remainingDays = 0;
+    while (true) {
+      const spans = listCountedSpans(condition, shiftByDays(today, remainingDays));
+      const missingDays =
+        condition.months * DAYS_PER_SERVICE_MONTH - toServiceDays(measureService(spans, method));
+      if (missingDays <= remainingDays) return remainingDays;
+      remainingDays = missingDays;
+    }
+  }
+
+  function measureCondition(condition: ServiceCondition): ConditionProgress<Service> {
+    const countedSpans = listCountedSpans(condition, today);
     return {
       ...condition,
-      served,
+      served: measureService(countedSpans, method),
       countedSpans,
-      remainingDays: Math.max(0, condition.months * DAYS_PER_SERVICE_MONTH - toServiceDays(served)),
+      remainingDays: countRemainingDays(condition),
     };
   }
 
