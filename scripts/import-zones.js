@@ -5,7 +5,7 @@ const PACKAGE_DEPENDENCIES = {
   domain: [],
   theme: [],
   client: ['domain'],
-  server: ['domain'],
+  server: ['domain', 'theme'],
   mobile: ['client', 'domain', 'theme'],
   portal: ['client', 'domain', 'theme'],
 };

@@ -25,6 +25,7 @@ import { createCompanyMembershipRoutes } from './features/memberships/company-ro
 import { createMembershipRoutes } from './features/memberships/routes';
 import { createInboxRoutes } from './features/messages/company-routes';
 import { createMessageRoutes } from './features/messages/routes';
+import { createPrintoutRoutes } from './features/printouts/routes';
 import { createPrivacyRoutes } from './features/privacy/routes';
 import { createProfileRoutes } from './features/profile/routes';
 import { createStaffInvitationRoutes } from './features/staff/invitation-routes';
@@ -42,6 +43,7 @@ const ROUTE_FACTORIES = [
   createUserRoutes,
   createPrivacyRoutes,
   createProfileRoutes,
+  createPrintoutRoutes,
   createDocumentRoutes,
   createUploadRoutes,
   createAssignmentRoutes,

@@ -34,6 +34,7 @@ const STATUS_BY_CODE = {
   record_deleted: 410,
   body_too_large: 413,
   file_too_large: 413,
+  pack_too_large: 413,
   code_invalid: 422,
   document_number_required: 422,
   document_number_wrong: 422,
