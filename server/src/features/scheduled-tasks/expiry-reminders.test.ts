@@ -82,3 +82,16 @@ test('sends nothing after a deletion request', async () => {
   await seafarer.post('/api/me/deletion-request', { password: PASSWORD });
   expect(await runReminders(LEAD_DATE)).toEqual([]);
 });
+
+test('sends nothing for an archived document', async () => {
+  await seafarer.put(`/api/documents/${document.id}`, { isArchived: true });
+  expect(await runReminders(LEAD_DATE)).toEqual([]);
+});
+
+test('sends nothing for a replaced document for as long as its successor exists', async () => {
+  const successor = buildDocument({ replacesId: document.id, expiryDate: '2050-05-01' });
+  await seafarer.post('/api/documents', successor);
+  expect(await runReminders(LEAD_DATE)).toEqual([]);
+  await seafarer.delete(`/api/documents/${successor.id}`);
+  expect(await runReminders(LEAD_DATE)).toHaveLength(1);
+});

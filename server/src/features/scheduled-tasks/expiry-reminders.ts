@@ -1,5 +1,6 @@
 import { shiftByDays, type IsoDate } from '@berthbook/domain/dates/iso-date';
 import { LIMITS } from '@berthbook/domain/limits';
+import { partitionByArchived } from '@berthbook/domain/rules/document-archive';
 import { listReminderDates } from '@berthbook/domain/rules/reminders';
 import { and, between, eq, exists, isNull } from 'drizzle-orm';
 import { findAndLockUser } from '../../core/auth/users';
@@ -51,7 +52,7 @@ async function claimDueDocuments(
     .orderBy(documents.expiryDate, documents.title);
 
   const dueDocuments: DueDocument[] = [];
-  for (const { id: documentId, title, expiryDate, alertLeadDays } of rows) {
+  for (const { id: documentId, title, expiryDate, alertLeadDays } of partitionByArchived(rows).current) {
     const dueReminders = listReminderDates({ expiryDate, alertLeadDays })
       .filter((date) => date >= earliestDate && date <= today)
       .map((reminderDate) => ({ documentId, reminderDate }));
