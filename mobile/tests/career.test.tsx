@@ -37,6 +37,14 @@ test('an offline renewal takes the old document off Home and out of the reminder
   ]);
 });
 
+test('a renewal without an expiry date asks before it is saved', async () => {
+  await renderApp({ device });
+  await pressControl('Renew');
+  await pressControl('Save');
+  expect(screen.getByText(/you get no reminders/)).toBeOnTheScreen();
+  expect((await device.api.listDocuments()).items).toHaveLength(1);
+});
+
 test('deleting a renewal brings the old document back', async () => {
   await renderApp({ device });
   await renewMedical();

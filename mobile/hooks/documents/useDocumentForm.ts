@@ -1,6 +1,7 @@
 import { useDeleteAction } from '@/hooks/form/useDeleteAction';
 import { useRecordForm, type RecordForm } from '@/hooks/form/useRecordForm';
 import type { Action } from '@/hooks/useAction';
+import { useFeedback } from '@/hooks/useFeedback';
 import { navigateBack } from '@/lib/navigation';
 import { useSessionScope } from '@/lib/session-context';
 import type { DocumentView } from '@/sync/outbox/document-view';
@@ -48,6 +49,7 @@ export function useDocumentForm(
   const { t } = useTranslation();
   const { device, queryClient, queries } = useSessionScope();
   const { findDocument, saveDocument, deleteDocument } = useDocumentWrites();
+  const { showDialog } = useFeedback();
   const [id] = useState(() => document?.id ?? device.generateId());
   const pagesDraft = usePagesDraft(document?.pages ?? []);
 
@@ -96,5 +98,23 @@ export function useDocumentForm(
     if (previous.title === '' || previous.title === previous.type) setValue('title', type, options);
   }
 
-  return { ...recordForm, pagesDraft, deleteAction, selectType };
+  /** A renewal silences the old document's reminders, so a forgotten expiry date would leave none at all. */
+  async function confirmExpiryAndSubmit(): Promise<void> {
+    const { replacesId, expiryDate } = recordForm.form.getValues();
+    const dropsExpiry = !document && !expiryDate && replacesId && findDocument(replacesId)?.expiryDate;
+    if (dropsExpiry) {
+      const result = await showDialog({
+        title: t('documents.expiryDate'),
+        message: t('renewal.noExpiryWarning'),
+        confirmLabel: t('documents.noExpiry'),
+        cancelLabel: t('form.keepEditing'),
+        isDestructive: true,
+      });
+      if (result !== 'confirm') return;
+    }
+    recordForm.submission.submitForm();
+  }
+
+  const submission = { ...recordForm.submission, submitForm: () => void confirmExpiryAndSubmit() };
+  return { ...recordForm, submission, pagesDraft, deleteAction, selectType };
 }

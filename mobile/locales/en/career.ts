@@ -48,6 +48,8 @@ export const career = {
     renew: 'Renew',
     explanation: 'A renewal is a new document. The old one is kept in the archive.',
     replaces: 'Replaces',
+    noExpiryWarning:
+      'The old document had an expiry date. Without one on the new document, you get no reminders.',
     replacedBy: 'Archived, and replaced by',
     archived: 'Archived',
     archivedHint: 'An archived document raises no reminders and stays off Home.',

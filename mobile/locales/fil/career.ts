@@ -50,6 +50,8 @@ export const career = {
     renew: 'I-renew',
     explanation: 'Bagong dokumento ang renewal. Itinatabi sa archive ang luma.',
     replaces: 'Kapalit ng',
+    noExpiryWarning:
+      'May petsa ng pag-expire ang lumang dokumento. Kung wala nito ang bago, wala kang matatanggap na paalala.',
     replacedBy: 'Naka-archive, at pinalitan ng',
     archived: 'Naka-archive',
     archivedHint: 'Walang paalala ang naka-archive na dokumento at hindi ito lalabas sa Home.',

@@ -50,6 +50,8 @@ export const career = {
     renew: 'Perbarui',
     explanation: 'Perpanjangan adalah dokumen baru. Yang lama disimpan di arsip.',
     replaces: 'Menggantikan',
+    noExpiryWarning:
+      'Dokumen lama punya tanggal kedaluwarsa. Tanpa tanggal pada dokumen baru, Anda tidak mendapat pengingat.',
     replacedBy: 'Diarsipkan, dan digantikan oleh',
     archived: 'Diarsipkan',
     archivedHint: 'Dokumen yang diarsipkan tidak memicu pengingat dan tidak tampil di Beranda.',
