@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '../support/fixtures';
 import {
   activateRequest,
@@ -113,4 +114,33 @@ test('a community application becomes viewed once it is admitted', async ({ port
   await expect(getRow(portalPage, 'Olga Example')).toContainText('New');
   await getControl(portalPage, 'Admit to review').click();
   await expect(getRow(portalPage, 'Olga Example')).toContainText('Viewed');
+});
+
+test('staff download a member’s CV', async ({ portalPage, member }) => {
+  await addCareer(member);
+  await openRecordTab(portalPage, 'Profile');
+  const downloadPromise = portalPage.waitForEvent('download');
+  await getControl(portalPage, 'Download CV').click();
+  const download = await downloadPromise;
+  expect(download.suggestedFilename()).toBe(`CV - ${MEMBER_NAME}.pdf`);
+  expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
+});
+
+test('a profile shows availability and the nearest airport', async ({ portalPage, member }) => {
+  await member.updateProfile({ availableFrom: '2040-03-14', nearestAirport: 'Manila' });
+  await openRecordTab(portalPage, 'Profile');
+  await expect(portalPage.getByRole('tabpanel')).toContainText(
+    /Nearest airport\s*Manila\s*Available from\s*14 Mar 2040/,
+  );
+});
+
+test('a renewed document is archived instead of expired', async ({ portalPage, member }) => {
+  const passport = { category: 'travel', type: 'Passport', title: 'Passport' };
+  const { id } = await member.createDocument({ ...passport, number: 'OLD-1', expiryDate: '2020-01-01' });
+  await member.createDocument({ ...passport, number: 'NEW-2', replacesId: id });
+  await openRecordTab(portalPage, 'Documents');
+  await expect(portalPage.getByRole('list', { name: 'Archived' }).getByRole('listitem')).toHaveText([
+    /OLD-1/,
+  ]);
+  await expect(portalPage.getByRole('tabpanel')).not.toContainText('Expired');
 });

@@ -5,7 +5,7 @@ import type {
   MembershipDecision,
   MembershipQuery,
 } from '@berthbook/domain/schemas/membership';
-import type { HttpClient } from '../http-client';
+import type { DownloadedFile, HttpClient } from '../http-client';
 
 export interface CrewApi {
   listMemberships: (query: MembershipQuery) => Promise<ListPage<CompanyMembership>>;
@@ -13,14 +13,17 @@ export interface CrewApi {
   decideMemberships: (decision: MembershipDecision) => Promise<BulkResult>;
   listSeafarers: (query: CrewQuery) => Promise<ListPage<CrewMember>>;
   getSeafarer: (userId: string) => Promise<SeafarerRecord>;
+  downloadSeafarerCv: (userId: string) => Promise<DownloadedFile>;
 }
 
-export function createCrewApi({ requestJson }: HttpClient): CrewApi {
+export function createCrewApi({ requestJson, requestFile }: HttpClient): CrewApi {
   return {
     listMemberships: (query) => requestJson('GET', '/company/memberships', { query }),
     decideMembership: (id, step) => requestJson('POST', `/company/memberships/${id}/${step}`),
     decideMemberships: (body) => requestJson('POST', '/company/memberships/decisions', { body }),
     listSeafarers: (query) => requestJson('GET', '/company/seafarers', { query }),
     getSeafarer: (userId) => requestJson('GET', `/company/seafarers/${encodeURIComponent(userId)}`),
+    downloadSeafarerCv: (userId) =>
+      requestFile('GET', `/api/company/seafarers/${encodeURIComponent(userId)}/cv`),
   };
 }

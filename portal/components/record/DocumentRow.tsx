@@ -4,17 +4,25 @@ import { formatDate } from '@berthbook/domain/dates/date-text';
 import type { IsoDate } from '@berthbook/domain/dates/iso-date';
 import { getDocumentStatus, type DocumentStatus } from '@berthbook/domain/rules/document-status';
 import type { DocumentRecord } from '@berthbook/domain/schemas/document';
-import { Check, Clock, TriangleAlert } from 'lucide-react';
+import { Archive, Check, Clock, TriangleAlert } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { ScanViewer } from './ScanViewer';
 
-const STATUS_BADGES: Record<DocumentStatus, BadgeProps> = {
+const STATUS_BADGES: Record<DocumentStatus | 'archived', BadgeProps> = {
   valid: { label: 'Valid', icon: Check, tone: 'success' },
   expiring: { label: 'Expiring', icon: Clock, tone: 'warning' },
   expired: { label: 'Expired', icon: TriangleAlert, tone: 'danger' },
+  archived: { label: 'Archived', icon: Archive, tone: 'muted' },
 };
 
-export function DocumentRow({ document, today }: { document: DocumentRecord; today: IsoDate }): ReactElement {
+interface DocumentRowProps {
+  document: DocumentRecord;
+  today: IsoDate;
+  /** Archived by hand or by a renewal. */
+  isInArchive: boolean;
+}
+
+export function DocumentRow({ document, today, isInArchive }: DocumentRowProps): ReactElement {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { title, number, issuer, issueDate, expiryDate, pages } = document;
   const [firstPage] = pages;
@@ -39,7 +47,7 @@ export function DocumentRow({ document, today }: { document: DocumentRecord; tod
       <div className="min-w-0 flex-1 space-y-0.5">
         <div className="flex items-start justify-between gap-2">
           <p className="min-w-0 font-medium">{title}</p>
-          <Badge {...STATUS_BADGES[getDocumentStatus(document, today)]} />
+          <Badge {...STATUS_BADGES[isInArchive ? 'archived' : getDocumentStatus(document, today)]} />
         </div>
         <p className="text-muted">
           {expiryDate

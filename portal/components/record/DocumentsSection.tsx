@@ -1,7 +1,8 @@
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PanelSection } from '@/components/ui/PanelSection';
 import { useToday } from '@/hooks/useToday';
-import type { DocumentCategory } from '@berthbook/domain/catalogues/document-types';
+import { DOCUMENT_CATEGORIES, type DocumentCategory } from '@berthbook/domain/catalogues/document-types';
+import { partitionByArchived } from '@berthbook/domain/rules/document-archive';
 import { sortByCategory } from '@berthbook/domain/rules/document-list';
 import type { SeafarerRecord } from '@berthbook/domain/schemas/crew';
 import { FileBadge } from 'lucide-react';
@@ -26,15 +27,22 @@ export function DocumentsSection({ record }: { record: SeafarerRecord }): ReactN
       />
     );
   }
-  const categories = [...new Set(documents.map(({ category }) => category))];
-  return categories.map((category) => (
-    <PanelSection key={category} title={CATEGORY_TITLES[category]}>
-      <ul className="divide-y border">
-        {documents
-          .filter((document) => document.category === category)
-          .map((document) => (
-            <DocumentRow key={document.id} document={document} today={today} />
-          ))}
+  const { current, archived } = partitionByArchived(documents);
+  const groups = [
+    ...DOCUMENT_CATEGORIES.map((category) => ({
+      title: CATEGORY_TITLES[category],
+      items: current.filter((document) => document.category === category),
+      isInArchive: false,
+    })),
+    { title: 'Archived', items: archived, isInArchive: true },
+  ].filter(({ items }) => items.length > 0);
+
+  return groups.map(({ title, items, isInArchive }) => (
+    <PanelSection key={title} title={title}>
+      <ul aria-label={title} className="divide-y border">
+        {items.map((document) => (
+          <DocumentRow key={document.id} document={document} today={today} isInArchive={isInArchive} />
+        ))}
       </ul>
     </PanelSection>
   ));

@@ -13,7 +13,7 @@ function ContactLink({ scheme, address }: { scheme: 'tel' | 'mailto'; address: s
 }
 
 export function ProfileSection({ record: { profile, email } }: { record: SeafarerRecord }): ReactElement {
-  const { summary, dob, phone, nextOfKin } = profile;
+  const { summary, dob, availableFrom, phone, nextOfKin } = profile;
   return (
     <>
       {summary && (
@@ -27,6 +27,8 @@ export function ProfileSection({ record: { profile, email } }: { record: Seafare
             Nationality: profile.nationality,
             'Date of birth': dob && formatDate(dob),
             'Home port': profile.homePort,
+            'Nearest airport': profile.nearestAirport,
+            'Available from': availableFrom && formatDate(availableFrom),
             Languages: profile.languages.join(', '),
             'E-mail': <ContactLink scheme="mailto" address={email} />,
             Phone: phone && <ContactLink scheme="tel" address={phone} />,

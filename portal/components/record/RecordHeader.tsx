@@ -1,23 +1,27 @@
+import { ActionButton } from '@/components/ui/ActionButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
+import { useDownloadCv } from '@/hooks/members/useMembers';
 import { useToday } from '@/hooks/useToday';
 import { formatCount, joinDetails } from '@/lib/format';
 import { isOnBoard } from '@berthbook/domain/rules/service-spans';
 import type { SeafarerRecord } from '@berthbook/domain/schemas/crew';
+import { Download } from 'lucide-react';
 import type { ReactElement } from 'react';
 
 export function RecordHeader({ record }: { record: SeafarerRecord }): ReactElement {
   const { profile, assignments, seaTime } = record;
   const today = useToday();
+  const downloadCv = useDownloadCv();
   const currentAssignment = assignments.find((assignment) => isOnBoard(assignment, today));
   return (
-    <div className="navy-block flex items-center gap-4 p-5">
+    <div className="navy-block flex flex-wrap items-center gap-4 p-5">
       <Avatar
         fullName={profile.fullName}
         photoUrl={profile.photoUrl}
         className="size-18 border-2 border-gold text-2xl"
       />
-      <div className="min-w-0 space-y-0.5">
+      <div className="min-w-0 flex-1 basis-48 space-y-0.5">
         {profile.rank && (
           <Text variant="label" className="text-gold">
             {profile.rank}
@@ -33,6 +37,13 @@ export function RecordHeader({ record }: { record: SeafarerRecord }): ReactEleme
           )}
         </Text>
       </div>
+      <ActionButton
+        action={downloadCv}
+        input={profile}
+        variant="secondary"
+        icon={Download}
+        label="Download CV"
+      />
     </div>
   );
 }

@@ -1,7 +1,9 @@
 import { useAction, type Action } from '@/hooks/useAction';
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
+import { saveFile } from '@/lib/save-file';
 import { useSessionScope } from '@/lib/session-scope';
 import type { CrewMember, CrewQuery, SeafarerRecord } from '@berthbook/domain/schemas/crew';
+import type { Profile } from '@berthbook/domain/schemas/profile';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 export function useMembers(query: CrewQuery): PagedList<CrewMember> {
@@ -10,6 +12,14 @@ export function useMembers(query: CrewQuery): PagedList<CrewMember> {
 
 export function useSeafarerRecord(userId: string): UseQueryResult<SeafarerRecord | null> {
   return useQuery(useSessionScope().queries.getSeafarer(userId));
+}
+
+export function useDownloadCv(): Action<Profile> {
+  const { api } = useSessionScope();
+  return useAction({
+    sendRequest: async ({ userId, fullName }) =>
+      saveFile(await api.downloadSeafarerCv(userId), `CV - ${fullName}.pdf`),
+  });
 }
 
 export function useRemoveMember(onRemoved: () => void): Action<SeafarerRecord> {
