@@ -10,13 +10,13 @@ export function buildDocumentColumns(today: IsoDate, reservedWidth = 0): Column<
   return [
     {
       header: 'Document',
-      width: 180 - reservedWidth / 2,
+      width: 168 - reservedWidth / 2,
       isStrong: true,
       getText: ({ title }) => title,
       getDetail: ({ title, type }) => (toSearchKey(title).includes(toSearchKey(type)) ? null : type),
     },
     { header: 'Number', width: 90, getText: ({ number }) => number },
-    { header: 'Issued by', width: 127 - reservedWidth / 2, getText: ({ issuer }) => issuer },
+    { header: 'Issued by', width: 139 - reservedWidth / 2, getText: ({ issuer }) => issuer },
     {
       header: 'Issued',
       width: 59,

@@ -115,10 +115,11 @@ export function createPrintoutOperations({
         await limitConcurrency(() => writePackFile(fullName, documents, outputPath));
         const file = await open(outputPath);
         const { size } = await file.stat();
+        const stream = Readable.toWeb(file.createReadStream()) as ReadableStream<Uint8Array>;
         return {
           baseName: `Documents - ${fullName}`,
           byteSize: size,
-          body: Readable.toWeb(file.createReadStream({ signal })) as ReadableStream,
+          body: stream.pipeThrough(new TransformStream(), { signal }),
         };
       });
     },

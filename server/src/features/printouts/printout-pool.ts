@@ -11,7 +11,9 @@ const printoutPool = new Piscina({
   minThreads: 0,
   // The extra thread keeps a CV from waiting behind packs.
   maxThreads: MAX_CONCURRENT_PACKS + 1,
-  idleTimeout: 5 * 60_000,
+  idleTimeout: 10_000,
+  // By default an idle thread blocks in `Atomics.wait`, where it cannot collect the garbage of its last task.
+  atomics: 'disabled',
 });
 
 export function renderCvInWorker(content: CvContent): Promise<Uint8Array<ArrayBuffer>> {

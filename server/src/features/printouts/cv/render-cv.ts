@@ -49,8 +49,8 @@ export function renderCv({
     drawTable(pdf, { heading, columns: buildDocumentColumns(today), rows });
   }
 
-  drawSeaService(pdf, assignments, today);
   drawSeaTimeTotals(pdf, assignments, today);
+  drawSeaService(pdf, assignments, today);
   finishPdf(pdf, joinDetails(profile.fullName, 'Curriculum vitae', formatDate(today)));
   return buffer(pdf);
 }

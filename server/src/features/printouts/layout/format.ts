@@ -1,6 +1,8 @@
 import { formatDate } from '@berthbook/domain/dates/date-text';
 import type { IsoDate } from '@berthbook/domain/dates/iso-date';
 
+export const DETAIL_SEPARATOR = ' · ';
+
 export function formatNumber(value: number): string {
   return value.toLocaleString('en');
 }
@@ -10,7 +12,7 @@ export function formatOptionalDate(date: IsoDate | null): string | null {
 }
 
 export function joinDetails(...details: (string | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
+  return details.filter(Boolean).join(DETAIL_SEPARATOR);
 }
 
 /** `noun` is singular and has a regular plural. */

@@ -1,3 +1,4 @@
+import { DETAIL_SEPARATOR } from './format';
 import {
   drawHairline,
   drawHeading,
@@ -47,11 +48,18 @@ function buildHeaderCell<Row>(pdf: Pdf, column: Column<Row>): Cell {
   };
 }
 
+/** Details that do not fit on one line get a line each. */
+function wrapDetails(pdf: Pdf, text: string, width: number): TextLine[] {
+  const lines = wrapText(pdf, text, TEXT_STYLES.detail, width);
+  if (lines.length <= 1) return lines;
+  return wrapText(pdf, text.replaceAll(DETAIL_SEPARATOR, '\n'), TEXT_STYLES.detail, width);
+}
+
 function buildCell<Row>(pdf: Pdf, column: Column<Row>, row: Row): Cell {
   const width = column.width - 2 * CELL_PADDING_X;
   const lines = [
     ...wrapText(pdf, column.getText(row), column.isStrong ? TEXT_STYLES.strongCell : TEXT_STYLES.cell, width),
-    ...wrapText(pdf, column.getDetail?.(row), TEXT_STYLES.detail, width),
+    ...wrapDetails(pdf, column.getDetail?.(row) ?? '', width),
   ];
   return { width, align: column.align, lines };
 }
