@@ -47,3 +47,13 @@ export function groupDocuments<Item extends ListedDocument & ArchivableDocument>
     query,
   );
 }
+
+/** The order that crewing offices read in: passport and certificate of competency first, unknown types last. */
+export function sortByCatalogueOrder<Item extends { type: string }>(documents: readonly Item[]): Item[] {
+  const { entries, findEntry } = DOCUMENT_TYPES;
+  function getSortIndex({ type }: Item): number {
+    const entry = findEntry(type);
+    return entry ? entries.indexOf(entry) : entries.length;
+  }
+  return [...documents].sort((first, second) => getSortIndex(first) - getSortIndex(second));
+}

@@ -4,7 +4,7 @@ import { RANKS } from '@berthbook/domain/catalogues/ranks';
 import { formatDate } from '@berthbook/domain/dates/date-text';
 import type { IsoDate } from '@berthbook/domain/dates/iso-date';
 import { partitionByArchived } from '@berthbook/domain/rules/document-archive';
-import { sortByCategory } from '@berthbook/domain/rules/document-list';
+import { sortByCatalogueOrder } from '@berthbook/domain/rules/document-list';
 import type { SeafarerRecord } from '@berthbook/domain/schemas/crew';
 import { buildDocumentColumns } from '../document-columns';
 import { joinDetails } from '../layout/format';
@@ -43,7 +43,7 @@ export function renderCv({
   drawParticulars(pdf, profile, assignments, today);
   if (profile.summary) drawTextSection(pdf, 'Summary', profile.summary);
 
-  const currentDocuments = sortByCategory(partitionByArchived(documents).current);
+  const currentDocuments = sortByCatalogueOrder(partitionByArchived(documents).current);
   for (const [category, heading] of Object.entries(CATEGORY_HEADINGS)) {
     const rows = currentDocuments.filter((document) => document.category === category);
     drawTable(pdf, { heading, columns: buildDocumentColumns(today), rows });
