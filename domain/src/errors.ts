@@ -69,6 +69,9 @@ export const ERROR_MESSAGES = {
   invalid_duration: `Enter a number of months from 1 to ${LIMITS.jobDurationMonths}.`,
   invalid_pay: 'Enter a whole amount, such as 4,200.',
   invalid_currency: 'Enter a three-letter currency code, such as USD.',
+  invalid_months: `Enter a number of months from 0 to ${LIMITS.requiredMonths}.`,
+  too_many_requirements: `Ask for ${LIMITS.requiredDocuments} documents or fewer.`,
+  invitation_limit: `A company can invite ${LIMITS.crewInvitationsPerDay} addresses a day.`,
   job_closed: 'This job is closed.',
   already_applied: 'You have already applied for this job.',
 

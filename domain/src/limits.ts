@@ -30,6 +30,11 @@ export const LIMITS = {
   spreadsheetBytes: 2 * MEBIBYTE,
   spreadsheetUnpackedBytes: 20 * MEBIBYTE,
   spreadsheetRows: 5000,
+  requiredDocuments: 40,
+  requiredMonths: 600,
+  crewInvitationsPerDay: 500,
+  crewInvitationDays: 90,
+  invitationTextLength: 100_000,
   attachmentBytesPerCompany: 10 * GIBIBYTE,
 } as const;
 

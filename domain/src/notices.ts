@@ -1,3 +1,5 @@
+import { fillTemplate } from './text';
+
 /** The English text of each system notice. `{{name}}` stands for a field of the message's `notice`. */
 export const NOTICE_TEXTS = {
   welcome:
@@ -10,6 +12,10 @@ export const NOTICE_TEXTS = {
     'Your last application to {{accountName}} has ended, so it can no longer see your record.',
   application_viewed: '{{accountName}} viewed your application for {{jobTitle}}.',
   application_shortlisted: '{{accountName}} shortlisted you for {{jobTitle}}.',
+  application_offered:
+    '{{accountName}} offers you the berth {{jobTitle}}. Open the job to accept or decline.',
+  offer_retracted: '{{accountName}} took back its offer for {{jobTitle}}. You are still shortlisted.',
+  berth_filled: '{{accountName}} has filled the berth {{jobTitle}}. Thank you for applying.',
   application_rejected: '{{accountName}} will not go ahead with your application for {{jobTitle}}.',
 } as const;
 
@@ -20,8 +26,5 @@ export interface Notice {
 }
 
 export function formatNotice(notice: Notice): string {
-  return NOTICE_TEXTS[notice.kind].replace(
-    /\{\{(\w+)\}\}/g,
-    (_placeholder, name: keyof Notice) => notice[name] ?? '',
-  );
+  return fillTemplate(NOTICE_TEXTS[notice.kind], { ...notice });
 }

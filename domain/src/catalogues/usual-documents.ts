@@ -40,7 +40,7 @@ const DOCUMENTS_BY_RANK: { ranks: RankName[]; types: DocumentTypeName[] }[] = [
   { ranks: ['Bosun', 'Able Seafarer'], types: ['Survival Craft and Rescue Boats'] },
 ];
 
-const SENIOR_OFFICERS: RankName[] = ['Master', 'Chief Officer', 'Chief Engineer', 'Second Engineer'];
+export const SENIOR_OFFICERS: RankName[] = ['Master', 'Chief Officer', 'Chief Engineer', 'Second Engineer'];
 const GAS_TRAINING = { basic: 'Basic Gas Tanker', senior: 'Advanced Gas Tanker' } as const;
 
 const TRAINING_BY_VESSEL_TYPE: { vesselType: string; basic: DocumentTypeName; senior: DocumentTypeName }[] = [

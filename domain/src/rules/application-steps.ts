@@ -1,13 +1,30 @@
-export const APPLICATION_STATUSES = ['submitted', 'viewed', 'shortlisted', 'rejected', 'withdrawn'] as const;
+export const APPLICATION_STATUSES = [
+  'submitted',
+  'viewed',
+  'shortlisted',
+  'offered',
+  'accepted',
+  'rejected',
+  'withdrawn',
+] as const;
 export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
 
-export const OPEN_APPLICATION_STATUSES: ApplicationStatus[] = ['submitted', 'viewed', 'shortlisted'];
+export const OPEN_APPLICATION_STATUSES: ApplicationStatus[] = [
+  'submitted',
+  'viewed',
+  'shortlisted',
+  'offered',
+];
 
 const APPLICATION_STEPS = {
   view: { from: ['submitted'], to: 'viewed' },
   shortlist: { from: ['submitted', 'viewed'], to: 'shortlisted' },
-  reject: { from: OPEN_APPLICATION_STATUSES, to: 'rejected' },
-  withdraw: { from: OPEN_APPLICATION_STATUSES, to: 'withdrawn' },
+  offer: { from: ['submitted', 'viewed', 'shortlisted'], to: 'offered' },
+  retract: { from: ['offered'], to: 'shortlisted' },
+  accept: { from: ['offered'], to: 'accepted' },
+  // Either side can call off an accepted berth, which frees the seafarer for another.
+  reject: { from: [...OPEN_APPLICATION_STATUSES, 'accepted'], to: 'rejected' },
+  withdraw: { from: [...OPEN_APPLICATION_STATUSES, 'accepted'], to: 'withdrawn' },
 } satisfies Record<string, { from: ApplicationStatus[]; to: ApplicationStatus }>;
 export type ApplicationStep = keyof typeof APPLICATION_STEPS;
 

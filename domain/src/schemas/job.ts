@@ -14,6 +14,7 @@ import {
   requiredLineField,
   timestampField,
 } from './fields';
+import { requirementsField, requirementsSchema } from './fit';
 import { pageQuerySchema } from './http';
 
 export const JOB_STATUSES = ['open', 'closed'] as const;
@@ -36,6 +37,8 @@ const jobShape = {
   payCurrency: lineField.toUpperCase().regex(/^[A-Z]{3}$/, ERROR_MESSAGES.invalid_currency),
   /** Lists the job for every seafarer, through the default account. */
   isCommunity: z.boolean(ERROR_MESSAGES.invalid_value),
+  /** Without them, a new job gets those that are usual for its rank and vessel type. */
+  requirements: requirementsField.optional(),
 };
 
 export const jobFieldsSchema = z.object({
@@ -74,6 +77,7 @@ const jobRecordSchema = z.object({
   monthlyPay: z.int().nullable(),
   payCurrency: z.string(),
   isCommunity: z.boolean(),
+  requirements: requirementsSchema,
   status: z.enum(JOB_STATUSES),
   postedAt: z.iso.datetime(),
 });
@@ -87,6 +91,17 @@ export const companyJobSchema = jobRecordSchema.extend({
   updatedAt: z.iso.datetime(),
 });
 export type CompanyJob = z.output<typeof companyJobSchema>;
+
+/** The terms from which an assignment is made. */
+export const jobTermsSchema = jobRecordSchema.pick({
+  accountId: true,
+  rank: true,
+  vesselType: true,
+  vesselName: true,
+  flag: true,
+  joiningDate: true,
+  durationMonths: true,
+});
 
 export const jobQuerySchema = pageQuerySchema.extend({
   rank: lineField.optional(),

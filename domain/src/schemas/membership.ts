@@ -19,6 +19,9 @@ export const membershipSchema = z.object({
   status: z.enum(MEMBERSHIP_STATUSES),
   /** The step that made the status `left`. */
   endedBy: z.enum(['leave', 'decline', 'remove', 'lapse']).nullable(),
+  /** When the company last opened the record, and last opened a scan. */
+  recordOpenedAt: z.iso.datetime().nullable(),
+  scansOpenedAt: z.iso.datetime().nullable(),
   joinedAt: z.iso.datetime(),
 });
 export type Membership = z.output<typeof membershipSchema>;
