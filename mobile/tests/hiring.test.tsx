@@ -66,3 +66,14 @@ test('a job says "You\'re offline" without a connection', async () => {
   await pressControl(new RegExp(MEMBER_JOB));
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
 });
+
+test("a missing document in a job's fit is one tap from the camera, and saving it closes the gap", async () => {
+  await renderApp({ device: await createMemberDevice(), initialUrl: '/jobs' });
+  await pressControl(new RegExp(MEMBER_JOB));
+  await pressControl('Passport is missing');
+  await pressControl('Take photo');
+  await pressControl('Use photo');
+  await pressControl('Save');
+  expect(screen.queryByText('Passport is missing')).toBeNull();
+  expect(screen.getByText('Requirements met: 2')).toBeOnTheScreen();
+});

@@ -24,7 +24,7 @@ function createJoinCodeError(status: number, code: ErrorCode): Error {
 }
 
 export function createMemoryHiring(userId: string, generateId: () => string): MemoryHiring {
-  const joinedAt = new Date().toISOString();
+  const timestamps = { joinedAt: new Date().toISOString(), recordOpenedAt: null, scansOpenedAt: null };
   const defaultMembership: Membership = {
     ...DEFAULT_ACCOUNT,
     id: generateId(),
@@ -32,7 +32,7 @@ export function createMemoryHiring(userId: string, generateId: () => string): Me
     isDefault: true,
     status: 'active',
     endedBy: null,
-    joinedAt,
+    ...timestamps,
   };
   const applications: Application[] = [];
   let membership: Membership | undefined;
@@ -48,7 +48,7 @@ export function createMemoryHiring(userId: string, generateId: () => string): Me
       isDefault: false,
       status,
       endedBy: step === 'leave' ? step : null,
-      joinedAt,
+      ...timestamps,
     };
     return membership;
   }
@@ -98,7 +98,7 @@ export function createMemoryHiring(userId: string, generateId: () => string): Me
 
     listApplications: async () => ({ items: [...applications], nextCursor: null }),
     async applyToJob(jobId) {
-      const { title, accountName, status } = await getJob(jobId);
+      const { title, accountName, status, ...jobTerms } = await getJob(jobId);
       if (applications.some((application) => application.jobId === jobId))
         throw createApiError(409, 'already_applied');
       if (!membership) applyStep('request');
@@ -108,6 +108,7 @@ export function createMemoryHiring(userId: string, generateId: () => string): Me
         jobId,
         jobTitle: title,
         jobStatus: status,
+        jobTerms,
         accountName,
         status: 'submitted',
         profileSnapshotAt: new Date().toISOString(),
@@ -116,6 +117,9 @@ export function createMemoryHiring(userId: string, generateId: () => string): Me
       return application;
     },
     withdrawApplication: rejectUnsupportedCall,
+    acceptOffer: rejectUnsupportedCall,
+    previewInvitation: rejectUnsupportedCall,
+    acceptInvitation: rejectUnsupportedCall,
   };
 
   return {

@@ -1,3 +1,4 @@
+import { suggestRequirements } from '@berthbook/domain/rules/job-fit';
 import { jobFieldsSchema, type Job, type JobFormValues } from '@berthbook/domain/schemas/job';
 
 export const SAMPLE_JOIN_CODE = 'CREW4477';
@@ -11,6 +12,7 @@ function buildJob(index: number, fields: JobFormValues): Job {
     ...SAMPLE_ACCOUNT,
     ...jobFieldsSchema.parse({ durationMonths: 6, description: 'A fictional vacancy.', ...fields }),
     id: `00000000-0000-4000-8000-00000000010${index}`,
+    requirements: suggestRequirements(fields.rank, fields.vesselType),
     status: 'open',
     postedAt: new Date().toISOString(),
   };

@@ -5,7 +5,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWithdrawApplication } from '@/hooks/jobs/useApplications';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { getNextApplicationStatus } from '@berthbook/domain/rules/application-steps';
+import <OfferActions application={application} />
+{application.status !== 'offered' && getNextApplicationStatus } from '@berthbook/domain/rules/application-steps';
 import type { Application } from '@berthbook/domain/schemas/application';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';

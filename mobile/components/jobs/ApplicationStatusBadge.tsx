@@ -1,6 +1,8 @@
 import { Badge, type BadgeStyle } from '@/components/ui/Badge';
 import type { ApplicationStatus } from '@berthbook/domain/rules/application-steps';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import Eye from 'lucide-react-native/icons/eye';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Send from 'lucide-react-native/icons/send';
 import Star from 'lucide-react-native/icons/star';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -12,6 +14,8 @@ const STATUS_STYLES: Record<ApplicationStatus, BadgeStyle> = {
   submitted: { icon: Send, tone: 'link' },
   viewed: { icon: Eye, tone: 'link' },
   shortlisted: { icon: Star, tone: 'success' },
+  offered: { icon: Handshake, tone: 'on-gold' },
+  accepted: { icon: CheckCheck, tone: 'success' },
   rejected: { icon: X, tone: 'danger' },
   withdrawn: { icon: Undo2, tone: 'muted' },
 };

@@ -7,6 +7,8 @@ import { useMemberships } from '@/hooks/accounts/useMemberships';
 import { useAssignments } from '@/hooks/assignments/useAssignments';
 import { useDocuments } from '@/hooks/documents/useDocuments';
 import { useApplyToJob } from '@/hooks/jobs/useApplications';
+import { useJobFit } from '@/hooks/jobs/useJobFit';
+import { listGaps } from '@berthbook/domain/rules/job-fit';
 import type { Job } from '@berthbook/domain/schemas/job';
 import FileBadge from 'lucide-react-native/icons/file-badge';
 import Ship from 'lucide-react-native/icons/ship';
@@ -14,6 +16,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FitBadge } from './FitBadge';
+import { FitList } from './FitList';
 
 export function ApplySheet({ job, onClose }: { job: Job; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +25,7 @@ export function ApplySheet({ job, onClose }: { job: Job; onClose: () => void }):
   const isMember = useMemberships().data?.some(
     (membership) => membership.accountId === accountId && membership.status === 'active',
   );
+  const checks = useJobFit(job);
   const documentCount = useDocuments().data?.length ?? 0;
   const assignmentCount = useAssignments().data?.length ?? 0;
 
@@ -34,7 +39,9 @@ export function ApplySheet({ job, onClose }: { job: Job; onClose: () => void }):
         <IconLine icon={FileBadge} text={t('applications.sharedDocuments', { count: documentCount })} />
         <IconLine icon={Ship} text={t('applications.sharedAssignments', { count: assignmentCount })} />
       </View>
+      {checks && <FitBadge checks={checks} />}
       <ActionButton className="min-h-14" label={t('applications.send')} action={useApplyToJob(job.id)} />
+      {checks && <FitList checks={listGaps(checks)} onNavigate={onClose} />}
       <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
     </Sheet>
   );

@@ -9,7 +9,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApplicationStatusBadge } from './ApplicationStatusBadge';
 import { ApplyBar } from './ApplyBar';
+import { FitCard } from './FitCard';
 import { JobFacts } from './JobFacts';
+import { OfferActions } from './OfferActions';
 
 export function JobDetail({ job, onRefresh }: { job: Job; onRefresh: () => Promise<unknown> }): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +28,9 @@ export function JobDetail({ job, onRefresh }: { job: Job; onRefresh: () => Promi
           </Text>
           {application && <ApplicationStatusBadge status={application.status} />}
         </NavyBlock>
+        {application && <OfferActions application={application} />}
         <JobFacts job={job} />
+        {application?.status !== 'accepted' && <FitCard job={job} />}
         {job.description ? (
           <Card title={t('assignments.description')}>
             <Text selectable>{job.description}</Text>

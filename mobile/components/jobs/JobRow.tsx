@@ -4,6 +4,7 @@ import { mergeClasses } from '@/components/ui/merge-classes';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useJobApplication } from '@/hooks/jobs/useApplications';
+import { useJobFit } from '@/hooks/jobs/useJobFit';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import type { Job } from '@berthbook/domain/schemas/job';
 import Globe from 'lucide-react-native/icons/globe';
@@ -11,11 +12,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ApplicationStatusBadge } from './ApplicationStatusBadge';
+import { FitBadge } from './FitBadge';
 
 export function JobRow({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   const application = useJobApplication(job.id);
+  const checks = useJobFit(job);
   const terms = [
     job.joiningDate && t('jobs.joinsOn', { date: formatDate(job.joiningDate) }),
     job.durationMonths && t('dates.months', { count: job.durationMonths }),
@@ -34,6 +37,7 @@ export function JobRow({ job }: { job: Job }): ReactElement {
       )}
       <View className="mt-1.5 flex-row flex-wrap gap-2">
         {application && <ApplicationStatusBadge status={application.status} />}
+        {checks && application?.status !== 'accepted' && <FitBadge checks={checks} />}
         {job.isCommunity && <Badge icon={Globe} tone="muted" label={t('jobs.community')} />}
       </View>
     </Touchable>

@@ -55,3 +55,13 @@ export function useWithdrawApplication({ id, jobTitle }: Application): Action {
     isDestructive: true,
   });
 }
+
+export function useAcceptOffer({ id, jobTitle, accountName }: Application): Action {
+  const { t } = useTranslation();
+  const { api } = useSessionScope();
+  return useApplicationAction(() => api.acceptOffer(id), {
+    title: jobTitle,
+    message: t('offers.acceptMessage', { accountName }),
+    confirmLabel: t('offers.accept'),
+  });
+}

@@ -71,6 +71,9 @@ export const errors = {
     invalid_duration: `Maglagay ng bilang ng buwan mula 1 hanggang ${LIMITS.jobDurationMonths}.`,
     invalid_pay: 'Maglagay ng buong halaga, gaya ng 4,200.',
     invalid_currency: 'Maglagay ng tatlong-letrang currency code, gaya ng USD.',
+    invalid_months: `Maglagay ng bilang ng buwan mula 0 hanggang ${LIMITS.requiredMonths}.`,
+    too_many_requirements: `Humingi ng hanggang ${LIMITS.requiredDocuments} dokumento lang.`,
+    invitation_limit: `Hanggang ${LIMITS.crewInvitationsPerDay} address ang maiimbitahan ng kumpanya bawat araw.`,
     job_closed: 'Sarado na ang trabahong ito.',
     already_applied: 'Nakapag-apply ka na sa trabahong ito.',
 

@@ -1,5 +1,6 @@
 import { account } from './account';
 import { assignments } from './assignments';
+import { berths } from './berths';
 import { career } from './career';
 import { common } from './common';
 import { documents } from './documents';
@@ -21,6 +22,7 @@ export const translation = {
   ...reminders,
   ...assignments,
   ...career,
+  ...berths,
   ...hiring,
   ...messages,
   ...reference,

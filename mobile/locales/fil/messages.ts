@@ -11,6 +11,10 @@ export const messages = {
       'Natapos na ang huli mong application sa {{accountName}}, kaya hindi na nito makikita ang record mo.',
     application_viewed: 'Tiningnan ng {{accountName}} ang application mo para sa {{jobTitle}}.',
     application_shortlisted: 'Isinama ka ng {{accountName}} sa shortlist para sa {{jobTitle}}.',
+    application_offered:
+      'Iniaalok sa iyo ng {{accountName}} ang puwestong {{jobTitle}}. Buksan ang trabaho para tanggapin o tanggihan.',
+    offer_retracted: 'Binawi ng {{accountName}} ang alok para sa {{jobTitle}}. Nasa shortlist ka pa rin.',
+    berth_filled: 'Napunan na ng {{accountName}} ang puwestong {{jobTitle}}. Salamat sa pag-apply.',
     application_rejected: 'Hindi na itutuloy ng {{accountName}} ang application mo para sa {{jobTitle}}.',
   },
   messages: {

@@ -70,6 +70,9 @@ export const errors = {
     invalid_duration: `Masukkan jumlah bulan dari 1 sampai ${LIMITS.jobDurationMonths}.`,
     invalid_pay: 'Masukkan jumlah bulat, misalnya 4200.',
     invalid_currency: 'Masukkan kode mata uang tiga huruf, misalnya USD.',
+    invalid_months: `Masukkan jumlah bulan dari 0 sampai ${LIMITS.requiredMonths}.`,
+    too_many_requirements: `Minta paling banyak ${LIMITS.requiredDocuments} dokumen.`,
+    invitation_limit: `Perusahaan dapat mengundang ${LIMITS.crewInvitationsPerDay} alamat per hari.`,
     job_closed: 'Lowongan ini sudah ditutup.',
     already_applied: 'Anda sudah melamar lowongan ini.',
 

@@ -10,6 +10,10 @@ export const messages = {
       'Lamaran terakhir Anda ke {{accountName}} sudah berakhir, jadi mereka tidak bisa lagi melihat data Anda.',
     application_viewed: '{{accountName}} telah melihat lamaran Anda untuk {{jobTitle}}.',
     application_shortlisted: '{{accountName}} memasukkan Anda ke daftar kandidat untuk {{jobTitle}}.',
+    application_offered:
+      '{{accountName}} menawarkan posisi {{jobTitle}} kepada Anda. Buka lowongan untuk menerima atau menolak.',
+    offer_retracted: '{{accountName}} menarik tawarannya untuk {{jobTitle}}. Anda masih dalam daftar pendek.',
+    berth_filled: '{{accountName}} telah mengisi posisi {{jobTitle}}. Terima kasih telah melamar.',
     application_rejected: '{{accountName}} tidak melanjutkan lamaran Anda untuk {{jobTitle}}.',
   },
   messages: {

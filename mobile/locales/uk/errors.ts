@@ -69,6 +69,9 @@ export const errors = {
     invalid_duration: `Введіть кількість місяців від 1 до ${LIMITS.jobDurationMonths}.`,
     invalid_pay: 'Введіть цілу суму, наприклад 4200.',
     invalid_currency: 'Введіть трилітерний код валюти, наприклад USD.',
+    invalid_months: `Введіть кількість місяців від 0 до ${LIMITS.requiredMonths}.`,
+    too_many_requirements: `Вимагайте не більше ${LIMITS.requiredDocuments} документів.`,
+    invitation_limit: `Компанія може запросити ${LIMITS.crewInvitationsPerDay} адрес на день.`,
     job_closed: 'Цю вакансію закрито.',
     already_applied: 'Ви вже подали заявку на цю вакансію.',
 

@@ -10,6 +10,11 @@ export const messages = {
       'Вашу останню заявку до {{accountName}} закрито, тож компанія більше не бачить ваших даних.',
     application_viewed: 'Компанія {{accountName}} переглянула вашу заявку на «{{jobTitle}}».',
     application_shortlisted: 'Компанія {{accountName}} внесла вас до шортлиста на «{{jobTitle}}».',
+    application_offered:
+      '{{accountName}} пропонує вам посаду {{jobTitle}}. Відкрийте вакансію, щоб прийняти або відхилити.',
+    offer_retracted:
+      '{{accountName}} відкликає пропозицію щодо {{jobTitle}}. Ви залишаєтеся у короткому списку.',
+    berth_filled: '{{accountName}} закриває вакансію {{jobTitle}}. Дякуємо за заявку.',
     application_rejected: 'Компанія {{accountName}} відхилила вашу заявку на «{{jobTitle}}».',
   },
   messages: {
