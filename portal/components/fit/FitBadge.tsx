@@ -1,6 +1,6 @@
 import { Badge } from '@/components/ui/Badge';
 import { formatCount } from '@/lib/format';
-import { listGaps } from '@berthbook/domain/rules/fit';
+import { listGaps } from '@berthbook/domain/rules/job-fit';
 import type { FitCheck } from '@berthbook/domain/schemas/fit';
 import { Check, TriangleAlert } from 'lucide-react';
 import type { ReactElement } from 'react';

@@ -1,5 +1,5 @@
 import { formatFitCheck } from '@berthbook/domain/fit-texts';
-import { listGaps } from '@berthbook/domain/rules/fit';
+import { listGaps } from '@berthbook/domain/rules/job-fit';
 import type { FitCheck } from '@berthbook/domain/schemas/fit';
 import { Check, TriangleAlert } from 'lucide-react';
 import type { ReactElement } from 'react';
