@@ -38,11 +38,14 @@ export const memberships = pgTable(
       .notNull()
       .references(() => accounts.id),
     status: text({ enum: MEMBERSHIP_STATUSES }).notNull(),
+    /** `application` lapses with the last open application. An accepted offer or invitation sets `code`. */
     origin: text().$type<CompanyMembership['origin']>().notNull().default('code'),
     endedBy: text().$type<Membership['endedBy']>(),
     /** The name and address sent with the request. Empty in the default account. */
     fullName: text().notNull().default(''),
     email: text(),
+    recordOpenedAt: isoTimestamp(),
+    scansOpenedAt: isoTimestamp(),
     /** The time of the request, then that of the activation. */
     joinedAt: isoTimestamp().notNull().default(NOW),
   },

@@ -1,6 +1,18 @@
 import { APPLICATION_STATUSES } from '@berthbook/domain/rules/application-steps';
+import type { Requirements } from '@berthbook/domain/schemas/fit';
 import { JOB_STATUSES } from '@berthbook/domain/schemas/job';
-import { boolean, date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { accounts, memberships } from './accounts';
 import { isoTimestamp, NOW } from './columns';
 import { users } from './users';
@@ -28,6 +40,10 @@ export const jobs = pgTable(
     monthlyPay: integer(),
     payCurrency: text().notNull(),
     isCommunity: boolean().notNull(),
+    requirements: jsonb()
+      .$type<Requirements>()
+      .notNull()
+      .default({ documents: [], monthsInRank: null, monthsOnVesselType: null }),
     status: text({ enum: JOB_STATUSES }).notNull().default('open'),
     postedAt: isoTimestamp().notNull().default(NOW),
     updatedAt: isoTimestamp().notNull().default(NOW),
@@ -64,3 +80,18 @@ export const applications = pgTable(
   ],
 );
 export type ApplicationRow = typeof applications.$inferSelect;
+
+export const applicationNotes = pgTable(
+  'application_notes',
+  {
+    id: uuid().notNull(),
+    applicationId: uuid()
+      .notNull()
+      .references(() => applications.id, { onDelete: 'cascade' }),
+    /** A copy, which outlives the staff member's user. */
+    authorName: text().notNull(),
+    body: text().notNull(),
+    createdAt: isoTimestamp().notNull().default(NOW),
+  },
+  (table) => [primaryKey({ columns: [table.applicationId, table.id] })],
+);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { RANKS } from '@berthbook/domain/catalogues/ranks';
 import { VESSEL_TYPES } from '@berthbook/domain/catalogues/vessel-types';
 import { APPLICATION_STATUSES } from '@berthbook/domain/rules/application-steps';
+import { suggestRequirements } from '@berthbook/domain/rules/job-fit';
 import type { Company } from '@berthbook/domain/schemas/company';
 import type { ListPage } from '@berthbook/domain/schemas/http';
 import type { CompanyJob, CompanyJobQuery, JobFields, JobUpdate } from '@berthbook/domain/schemas/job';
@@ -80,9 +81,10 @@ export function createCompanyJobOperations({ database }: Services): CompanyJobOp
 
     async createJob(company, { id = randomUUID(), ...fields }) {
       const creationHash = hashFields(fields);
+      const requirements = fields.requirements ?? suggestRequirements(fields.rank, fields.vesselType);
       const { rowCount } = await database
         .insert(jobs)
-        .values({ ...fields, ...buildJobKeys(fields), id, accountId: company.id, creationHash })
+        .values({ ...fields, ...buildJobKeys(fields), id, accountId: company.id, creationHash, requirements })
         .onConflictDoNothing({ target: jobs.id });
       if (rowCount === 0) {
         const [existing] = await database.select().from(jobs).where(isCompanyJob(company, id));
