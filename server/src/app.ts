@@ -10,12 +10,16 @@ import { createRouter, type Router } from './core/http/router';
 import { createWebAppRoutes } from './core/http/web-app';
 import type { Services } from './core/services';
 import { createCompanyApplicationRoutes } from './features/applications/company-routes';
+import { createNoteRoutes } from './features/applications/note-routes';
 import { createApplicationRoutes } from './features/applications/routes';
 import { createAssignmentRoutes } from './features/assignments/routes';
 import { createAuthRoutes } from './features/auth/routes';
 import { createCompanyRoutes } from './features/companies/routes';
 import { createCrewRoutes } from './features/crew/routes';
+import { createCompanyCrewInvitationRoutes } from './features/crew-invitations/company-routes';
+import { createCrewInvitationRoutes } from './features/crew-invitations/routes';
 import { createDeviceRoutes } from './features/devices/routes';
+import { createDocumentCheckRoutes } from './features/document-checks/routes';
 import { createDocumentRoutes } from './features/documents/routes';
 import { createFileRoutes } from './features/files/routes';
 import { createHealthRoutes } from './features/health/routes';
@@ -48,6 +52,7 @@ const ROUTE_FACTORIES = [
   createUploadRoutes,
   createAssignmentRoutes,
   createMembershipRoutes,
+  createCrewInvitationRoutes,
   createJobRoutes,
   createApplicationRoutes,
   createMessageRoutes,
@@ -59,6 +64,9 @@ const ROUTE_FACTORIES = [
   createCrewRoutes,
   createCompanyJobRoutes,
   createCompanyApplicationRoutes,
+  createNoteRoutes,
+  createDocumentCheckRoutes,
+  createCompanyCrewInvitationRoutes,
   createInboxRoutes,
   createFileRoutes,
   createHealthRoutes,

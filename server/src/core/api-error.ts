@@ -49,6 +49,7 @@ const STATUS_BY_CODE = {
   upload_checksum_mismatch: 422,
   validation_failed: 422,
   wrong_password: 422,
+  invitation_limit: 429,
   rate_limited: 429,
   upload_limit: 429,
   internal_error: 500,

@@ -9,6 +9,7 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { QueryExecutor, Transaction } from '../../db/database';
 import {
   applications,
+  crewInvitations,
   memberships,
   profiles,
   users,
@@ -34,6 +35,8 @@ const MEMBERSHIP_NOTICES: Partial<Record<MembershipStep, Notice['kind']>> = {
 const APPLICATION_NOTICES: Partial<Record<ApplicationStep, Notice['kind']>> = {
   view: 'application_viewed',
   shortlist: 'application_shortlisted',
+  offer: 'application_offered',
+  retract: 'offer_retracted',
   reject: 'application_rejected',
 };
 
@@ -44,6 +47,30 @@ export function findMembership(
   return executor.query.memberships.findFirst({
     where: and(eq(memberships.userId, userId), eq(memberships.accountId, accountId)),
   });
+}
+
+/** The membership no longer lapses with its last open application. The caller holds the seafarer's user lock. */
+export async function makeMembershipPermanent(
+  transaction: Transaction,
+  { userId, accountId }: MembershipKey,
+): Promise<MembershipRow> {
+  const [membership] = await transaction
+    .update(memberships)
+    .set({ origin: 'code' })
+    .where(and(eq(memberships.userId, userId), eq(memberships.accountId, accountId)))
+    .returning();
+  if (!membership) throw new Error(`User ${userId} has no membership in account ${accountId}`);
+  return membership;
+}
+
+async function revokeInvitation(
+  transaction: Transaction,
+  { accountId, email }: MembershipRow,
+): Promise<void> {
+  if (email === null) return;
+  await transaction
+    .delete(crewInvitations)
+    .where(and(eq(crewInvitations.accountId, accountId), eq(crewInvitations.email, email)));
 }
 
 function listOpenApplications(transaction: Transaction, membershipId: string): Promise<ApplicationRow[]> {
@@ -108,6 +135,9 @@ export async function transitionMembership(
     .onConflictDoUpdate({ target: [memberships.userId, memberships.accountId], set: changes })
     .returning();
   if (current) await announceMembershipStep(services, transaction, current, transition.step);
+  // An unused invitation would let the seafarer undo the company's decision.
+  if (current && ['decline', 'remove'].includes(transition.step))
+    await revokeInvitation(transaction, current);
 
   if (membership?.status === 'left') {
     const applicationStep = transition.step === 'leave' ? 'withdraw' : 'reject';
@@ -120,7 +150,7 @@ export async function transitionMembership(
 
 /**
  * The only function that changes an application's status. Ending the last open application ends a membership
- * that an application made. Returns false when `step` is not allowed.
+ * that an application made, unless it ends in an acceptance. Returns false when `step` is not allowed.
  * The caller read `application` under the seafarer's user lock.
  */
 export async function transitionApplication(
@@ -128,6 +158,7 @@ export async function transitionApplication(
   transaction: Transaction,
   application: ApplicationRow,
   step: ApplicationStep,
+  noticeKind: Notice['kind'] | undefined = APPLICATION_NOTICES[step],
 ): Promise<boolean> {
   const status = getNextApplicationStatus(application.status, step);
   if (!status) return false;
@@ -136,10 +167,15 @@ export async function transitionApplication(
   const membership = await transaction.query.memberships.findFirst({
     where: eq(memberships.id, application.membershipId),
   });
-  const kind = APPLICATION_NOTICES[step];
-  if (membership && kind)
-    await postNotice(services, transaction, membership, { kind, jobId: application.jobId });
-  if (membership?.origin === 'application') {
+  if (!membership) throw new Error(`Application ${application.id} has no membership`);
+  // A seafarer's step has no notice, so the portal learns of it through `thread:updated`.
+  if (noticeKind)
+    await postNotice(services, transaction, membership, { kind: noticeKind, jobId: application.jobId });
+  else await announceThreadUpdate(services, transaction, membership);
+
+  if (step === 'accept') {
+    await makeMembershipPermanent(transaction, membership);
+  } else if (membership.origin === 'application') {
     const openApplications = await listOpenApplications(transaction, membership.id);
     if (openApplications.length === 0)
       await transitionMembership(services, transaction, membership, { step: 'lapse' });

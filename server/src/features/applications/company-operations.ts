@@ -9,6 +9,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { assertApproved, canReadRecord, canSeeMembership } from '../../core/access';
 import { ApiError } from '../../core/api-error';
 import { buildBulkResult } from '../../core/hiring/bulk-result';
+import { findAndLockApplications, isVisibleMembership } from '../../core/hiring/company-applications';
 import { COMPANY_MEMBERSHIP_COLUMNS } from '../../core/hiring/company-membership';
 import { transitionApplication } from '../../core/hiring/transitions';
 import {
@@ -18,7 +19,6 @@ import {
   PAGE_QUERY_LIMIT,
   toListPage,
 } from '../../core/pagination';
-import { lockUsers } from '../../core/records/user-lock';
 import type { Services } from '../../core/services';
 import { applications, jobs, memberships, profiles } from '../../db/schema';
 import { buildRecordFingerprint } from './record-fingerprint';
@@ -46,10 +46,6 @@ interface CompanyApplicationOperations {
   getApplication: (company: Company, id: string) => Promise<CompanyApplication>;
   /** An applicant who has not been admitted can only be rejected. */
   decideApplications: (company: Company, decision: ApplicationDecision) => Promise<BulkResult>;
-}
-
-function isVisibleMembership(company: Company): SQL | undefined {
-  return and(eq(memberships.id, applications.membershipId), canSeeMembership(company.id));
 }
 
 export function createCompanyApplicationOperations(services: Services): CompanyApplicationOperations {
@@ -93,20 +89,8 @@ export function createCompanyApplicationOperations(services: Services): CompanyA
 
     async decideApplications(company, { ids, step }) {
       assertApproved(company);
-      const isRequested = inArray(applications.id, ids);
       return database.transaction(async (transaction) => {
-        const applicantIds = transaction
-          .select({ id: applications.userId })
-          .from(applications)
-          .innerJoin(memberships, isVisibleMembership(company))
-          .where(isRequested);
-        await lockUsers(transaction, applicantIds);
-        const rows = await transaction
-          .select({ application: applications, isAdmitted: canReadRecord(company.id) })
-          .from(applications)
-          .innerJoin(memberships, isVisibleMembership(company))
-          .where(isRequested);
-
+        const rows = await findAndLockApplications(transaction, company, inArray(applications.id, ids));
         const updatedIds = new Set<string>();
         for (const { application } of rows.filter(({ isAdmitted }) => isAdmitted || step === 'reject')) {
           if (await transitionApplication(services, transaction, application, step))

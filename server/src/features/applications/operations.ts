@@ -17,6 +17,8 @@ interface ApplicationOperations {
   listApplications: (userId: string) => Promise<Application[]>;
   /** For a non-member, also sends a join request. */
   applyToJob: (userId: string, jobId: string) => Promise<Application>;
+  /** Accepting an already accepted offer succeeds. */
+  acceptOffer: (userId: string, id: string) => Promise<Application>;
   /** Withdrawing an already withdrawn application succeeds. */
   withdrawApplication: (userId: string, id: string) => Promise<Application>;
 }
@@ -67,6 +69,15 @@ export function createApplicationOperations(services: Services): ApplicationOper
       jobTitle: jobs.title,
       jobStatus: sql<JobStatus>`case when ${IS_APPROVED_COMPANY} then ${jobs.status} else 'closed' end`,
       accountName: accounts.name,
+      jobTerms: {
+        accountId: jobs.accountId,
+        rank: jobs.rank,
+        vesselType: jobs.vesselType,
+        vesselName: jobs.vesselName,
+        flag: jobs.flag,
+        joiningDate: jobs.joiningDate,
+        durationMonths: jobs.durationMonths,
+      },
     })
     .from(applications)
     .innerJoin(jobs, eq(jobs.id, applications.jobId))
@@ -81,6 +92,17 @@ export function createApplicationOperations(services: Services): ApplicationOper
     return application;
   }
 
+  /** Returns the application unchanged when `step` is not allowed. */
+  async function attemptStep(userId: string, id: string, step: 'accept' | 'withdraw'): Promise<Application> {
+    await withUserLock(database, userId, async (transaction) => {
+      const application = await transaction.query.applications.findFirst({
+        where: and(eq(applications.id, id), eq(applications.userId, userId)),
+      });
+      if (application) await transitionApplication(services, transaction, application, step);
+    });
+    return getApplication(userId, id);
+  }
+
   return {
     listApplications: (userId) => listQuery.execute({ userId }),
 
@@ -91,14 +113,21 @@ export function createApplicationOperations(services: Services): ApplicationOper
       return getApplication(userId, id);
     },
 
+    async acceptOffer(userId, id) {
+      const { jobTerms } = await getApplication(userId, id);
+      // An offer outlives the closing of its job, but is inert while the company is suspended.
+      const approvedCount = await database.$count(
+        accounts,
+        and(eq(accounts.id, jobTerms.accountId), IS_APPROVED_COMPANY),
+      );
+      if (approvedCount === 0) throw new ApiError('job_closed');
+      const application = await attemptStep(userId, id, 'accept');
+      if (application.status !== 'accepted') throw new ApiError('status_changed');
+      return application;
+    },
+
     async withdrawApplication(userId, id) {
-      await withUserLock(database, userId, async (transaction) => {
-        const application = await transaction.query.applications.findFirst({
-          where: and(eq(applications.id, id), eq(applications.userId, userId)),
-        });
-        if (application) await transitionApplication(services, transaction, application, 'withdraw');
-      });
-      const application = await getApplication(userId, id);
+      const application = await attemptStep(userId, id, 'withdraw');
       if (application.status !== 'withdrawn') throw new ApiError('status_changed');
       return application;
     },

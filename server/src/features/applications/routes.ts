@@ -24,6 +24,15 @@ const applyToJobRoute = createRoute({
   responses: describeResponses(201, applicationSchema),
 });
 
+const acceptOfferRoute = createRoute({
+  ...SEAFARER_ONLY,
+  method: 'post',
+  path: '/applications/{id}/accept',
+  description: 'A membership that an application made becomes permanent.',
+  request: { params: idParamsSchema },
+  responses: describeResponses(200, applicationSchema),
+});
+
 const withdrawApplicationRoute = createRoute({
   ...SEAFARER_ONLY,
   method: 'post',
@@ -43,6 +52,10 @@ export function createApplicationRoutes(services: Services): Router {
 
   routes.openapi(applyToJobRoute, async (c) => {
     return c.json(await operations.applyToJob(c.var.seafarer.id, c.req.valid('param').id), 201);
+  });
+
+  routes.openapi(acceptOfferRoute, async (c) => {
+    return c.json(await operations.acceptOffer(c.var.seafarer.id, c.req.valid('param').id), 200);
   });
 
   routes.openapi(withdrawApplicationRoute, async (c) => {

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { RANKS } from '@berthbook/domain/catalogues/ranks';
 import { VESSEL_TYPES } from '@berthbook/domain/catalogues/vessel-types';
-import { APPLICATION_STATUSES } from '@berthbook/domain/rules/application-steps';
+import { APPLICATION_STATUSES, OPEN_APPLICATION_STATUSES } from '@berthbook/domain/rules/application-steps';
 import { suggestRequirements } from '@berthbook/domain/rules/job-fit';
 import type { Company } from '@berthbook/domain/schemas/company';
 import type { ListPage } from '@berthbook/domain/schemas/http';
 import type { CompanyJob, CompanyJobQuery, JobFields, JobUpdate } from '@berthbook/domain/schemas/job';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { canSeeMembership } from '../../core/access';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { assertApproved, canSeeMembership } from '../../core/access';
 import { ApiError } from '../../core/api-error';
+import { findAndLockApplications } from '../../core/hiring/company-applications';
+import { transitionApplication } from '../../core/hiring/transitions';
 import { buildOrderBy, isAfterCursor, PAGE_QUERY_LIMIT, toListPage } from '../../core/pagination';
 import { hashFields } from '../../core/records/owned-records';
 import { buildVersionedUpdate } from '../../core/records/versioned-update';
@@ -24,6 +26,8 @@ interface CompanyJobOperations {
   updateJob: (company: Company, id: string, request: JobUpdate) => Promise<CompanyJob>;
   /** Keeps `updatedAt`, so closing a job does not make a colleague's edit stale. */
   setJobStatus: (company: Company, id: string, status: CompanyJob['status']) => Promise<CompanyJob>;
+  /** Closes the job and rejects its open applications. Safe to retry. */
+  fillJob: (company: Company, id: string) => Promise<CompanyJob>;
 }
 
 function isCompanyJob(company: Company, id: string): SQL | undefined {
@@ -48,7 +52,9 @@ function buildApplicationCounts(company: Company): SQL<CompanyJob['applicationCo
   )`;
 }
 
-export function createCompanyJobOperations({ database }: Services): CompanyJobOperations {
+export function createCompanyJobOperations(services: Services): CompanyJobOperations {
+  const { database } = services;
+
   function selectJobs(company: Company, condition: SQL | undefined): Promise<CompanyJob[]> {
     return database
       .select({
@@ -110,6 +116,19 @@ export function createCompanyJobOperations({ database }: Services): CompanyJobOp
           .update(jobs)
           .set({ ...update, ...keys })
           .where(eq(jobs.id, id));
+      });
+      return getJob(company, id);
+    },
+
+    async fillJob(company, id) {
+      assertApproved(company);
+      // This commits first: applying locks the user and then the job, so the reverse order could deadlock.
+      await database.update(jobs).set({ status: 'closed' }).where(isCompanyJob(company, id));
+      const isOpen = and(eq(applications.jobId, id), inArray(applications.status, OPEN_APPLICATION_STATUSES));
+      await database.transaction(async (transaction) => {
+        for (const { application } of await findAndLockApplications(transaction, company, isOpen)) {
+          await transitionApplication(services, transaction, application, 'reject', 'berth_filled');
+        }
       });
       return getJob(company, id);
     },

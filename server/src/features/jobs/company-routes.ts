@@ -45,6 +45,15 @@ const updateJobRoute = createRoute({
   responses: describeResponses(200, companyJobSchema),
 });
 
+const fillJobRoute = createRoute({
+  ...STAFF_ONLY,
+  method: 'post',
+  path: '/company/jobs/{id}/fill',
+  description: 'Closes the job, and rejects its open applications, unanswered offers included.',
+  request: { params: idParamsSchema },
+  responses: describeResponses(200, companyJobSchema),
+});
+
 const STATUS_CHANGES = [
   { path: '/company/jobs/{id}/close', status: 'closed' },
   { path: '/company/jobs/{id}/reopen', status: 'open' },
@@ -70,6 +79,10 @@ export function createCompanyJobRoutes(services: Services): Router {
   routes.openapi(updateJobRoute, async (c) => {
     const { id } = c.req.valid('param');
     return c.json(await operations.updateJob(c.var.staff.account, id, c.req.valid('json')), 200);
+  });
+
+  routes.openapi(fillJobRoute, async (c) => {
+    return c.json(await operations.fillJob(c.var.staff.account, c.req.valid('param').id), 200);
   });
 
   for (const { path, status } of STATUS_CHANGES) {

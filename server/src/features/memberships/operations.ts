@@ -1,13 +1,14 @@
 import type { AccountPreview, Membership } from '@berthbook/domain/schemas/membership';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { IS_APPROVED_COMPANY } from '../../core/access';
 import { ApiError, createFieldError } from '../../core/api-error';
+import { createMembershipReader } from '../../core/hiring/membership-reader';
 import { findMembership, transitionMembership } from '../../core/hiring/transitions';
 import { createRateLimiter } from '../../core/rate-limiter';
 import { withUserLock } from '../../core/records/user-lock';
 import type { Services } from '../../core/services';
 import type { QueryExecutor } from '../../db/database';
-import { accounts, memberships } from '../../db/schema';
+import { accounts } from '../../db/schema';
 
 interface MembershipOperations {
   /** The default account comes first. */
@@ -39,28 +40,7 @@ export function createMembershipOperations(services: Services): MembershipOperat
   const { database } = services;
   const accountLimiter = createRateLimiter(database, 'joinCodesPerAccount');
   const addressLimiter = createRateLimiter(database, 'joinCodesPerAddress');
-  const listQuery = database
-    .select({
-      id: memberships.id,
-      userId: memberships.userId,
-      accountId: memberships.accountId,
-      accountName: accounts.name,
-      isDefault: accounts.isDefault,
-      status: memberships.status,
-      endedBy: memberships.endedBy,
-      joinedAt: memberships.joinedAt,
-    })
-    .from(memberships)
-    .innerJoin(accounts, eq(accounts.id, memberships.accountId))
-    .where(eq(memberships.userId, sql.placeholder('userId')))
-    .orderBy(desc(accounts.isDefault), memberships.joinedAt, memberships.id)
-    .prepare('list_memberships');
-
-  async function getMembership(userId: string, id: string): Promise<Membership> {
-    const membership = (await listQuery.execute({ userId })).find((row) => row.id === id);
-    if (!membership) throw new ApiError('not_found');
-    return membership;
-  }
+  const { listMemberships, getMembership } = createMembershipReader(database);
 
   async function consumeJoinCodeAttempt(userId: string, clientAddress: string): Promise<void> {
     await accountLimiter.consumeAttempt(userId);
@@ -68,7 +48,7 @@ export function createMembershipOperations(services: Services): MembershipOperat
   }
 
   return {
-    listMemberships: (userId) => listQuery.execute({ userId }),
+    listMemberships,
 
     async previewAccount(userId, joinCode, clientAddress) {
       await consumeJoinCodeAttempt(userId, clientAddress);

@@ -11,6 +11,7 @@ import pLimit from 'p-limit';
 import { canReadRecord } from '../../core/access';
 import { ApiError } from '../../core/api-error';
 import { withTemporaryFile } from '../../core/files/temporary-files';
+import { recordOpening } from '../../core/hiring/record-openings';
 import type { Services } from '../../core/services';
 import { memberships, users } from '../../db/schema';
 import type { Scan } from './pack/scan-pages';
@@ -101,6 +102,7 @@ export function createPrintoutOperations({
         .innerJoin(users, eq(users.id, memberships.userId))
         .where(and(eq(memberships.userId, userId), canReadRecord(company.id)));
       if (!member) throw new ApiError('not_found');
+      await recordOpening(database, { accountId: company.id, userId }, 'record');
       return createCv(member);
     },
 

@@ -1,5 +1,5 @@
 import type { Message } from '@berthbook/domain/schemas/message';
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, getTableColumns } from 'drizzle-orm';
 import { toMessage } from '../../core/messaging/message-record';
 import type { Database } from '../../db/database';
 import {
@@ -18,13 +18,13 @@ const MESSAGE_BATCH_SIZE = 200;
 type ExportedThread = Pick<ThreadRow, 'id' | 'lastSequence'> & { accountName: string };
 
 export function listMemberships(database: Database, userId: string): Promise<object[]> {
-  const { id, status, origin, endedBy, fullName, email, joinedAt } = memberships;
+  const { userId: userIdColumn, accountId, ...exportedColumns } = getTableColumns(memberships);
   return database
-    .select({ id, accountName: accounts.name, status, origin, endedBy, fullName, email, joinedAt })
+    .select({ accountName: accounts.name, ...exportedColumns })
     .from(memberships)
-    .innerJoin(accounts, eq(accounts.id, memberships.accountId))
-    .where(eq(memberships.userId, userId))
-    .orderBy(joinedAt);
+    .innerJoin(accounts, eq(accounts.id, accountId))
+    .where(eq(userIdColumn, userId))
+    .orderBy(memberships.joinedAt);
 }
 
 export function listApplications(database: Database, userId: string): Promise<object[]> {

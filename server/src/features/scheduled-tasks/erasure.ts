@@ -7,7 +7,7 @@ import { deleteUserMails } from '../../core/mail-queue';
 import { deleteAttempts } from '../../core/rate-limiter';
 import type { Services } from '../../core/services';
 import type { Transaction } from '../../db/database';
-import { files, messages, socketPayloads, threads, users } from '../../db/schema';
+import { crewInvitations, files, messages, socketPayloads, threads, users } from '../../db/schema';
 import { NOW } from '../../db/schema/columns';
 import { processInBatches } from './batches';
 
@@ -51,6 +51,7 @@ async function deleteTransientRows(
   transaction: Transaction,
   { id, email }: User,
 ): Promise<void> {
+  await transaction.delete(crewInvitations).where(eq(crewInvitations.email, email));
   await deleteUserMails(taskQueue, transaction, id);
   await pushQueue.deleteUserPushes(transaction, id);
   await deleteAttempts(transaction, [id, buildAccountKey('seafarer', email)]);
