@@ -23,6 +23,8 @@ export function createCatalogue<Entry extends CatalogueEntry>(entries: readonly 
       [entry.name, ...entry.aliases].map((text) => [toSearchKey(text), entry] as const),
     ),
   );
+  // Most stored values are exact names, and a crew search resolves thousands of them.
+  const keysByName = new Map(entries.map(({ name }) => [name, toSearchKey(name)]));
 
   function findEntry(text: string): Entry | undefined {
     return entriesByKey.get(toSearchKey(text));
@@ -33,7 +35,7 @@ export function createCatalogue<Entry extends CatalogueEntry>(entries: readonly 
   }
 
   function resolveKey(text: string): string {
-    return toSearchKey(resolveName(text)) || text;
+    return keysByName.get(text) ?? (toSearchKey(resolveName(text)) || text);
   }
 
   function searchEntries(query: string): Entry[] {

@@ -42,7 +42,7 @@ export const profiles = pgTable(
     searchText: text().notNull().default(''),
     updatedAt: isoTimestamp().notNull().default(NOW),
   },
-  (table) => [uniqueIndex().on(table.photoFileId)],
+  (table) => [uniqueIndex().on(table.photoFileId), index().on(table.nameKey), index().on(table.rankKey)],
 );
 
 const ownedRecordColumns = {
@@ -131,6 +131,7 @@ export const assignments = pgTable(
   },
   (table) => [
     index().on(table.userId, table.signOn),
+    index().on(table.signOff),
     uniqueIndex(ONE_OPEN_ASSIGNMENT_INDEX).on(table.userId).where(isNull(table.signOff)),
   ],
 );

@@ -13,6 +13,7 @@ import {
   type RecordKey,
   type RecordKind,
 } from '../../core/records/owned-records';
+import { rewriteServiceRows } from '../../core/records/search-rows';
 import { withUserLock } from '../../core/records/user-lock';
 import type { Services } from '../../core/services';
 import { isConstraintViolation, type Transaction } from '../../db/database';
@@ -41,7 +42,11 @@ export function createAssignmentOperations({ database, recordReader }: Services)
     runWrites: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
     try {
-      return await withUserLock(database, userId, runWrites);
+      return await withUserLock(database, userId, async (transaction) => {
+        const result = await runWrites(transaction);
+        await rewriteServiceRows(transaction, userId);
+        return result;
+      });
     } catch (error) {
       if (!isConstraintViolation(error, ONE_OPEN_ASSIGNMENT_INDEX)) throw error;
       throw createFieldError('open_assignment_exists', 'signOff');

@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 import { ApiError } from '../../core/api-error';
 import { formatCsv } from '../../core/csv';
 import { hashFields } from '../../core/records/owned-records';
+import { rewriteServiceRows } from '../../core/records/search-rows';
 import { withUserLock } from '../../core/records/user-lock';
 import type { Services } from '../../core/services';
 import { assignments } from '../../db/schema';
@@ -48,6 +49,7 @@ export function createTransferOperations({ database, recordReader }: Services): 
           creationHash: hashFields(fields),
         }));
         if (records.length > 0) await transaction.insert(assignments).values(records);
+        await rewriteServiceRows(transaction, userId);
         return { createdCount: records.length, duplicateCount: rows.length - records.length };
       });
     },

@@ -13,8 +13,10 @@ import {
   type RecordKey,
   type RecordKind,
 } from '../../core/records/owned-records';
+import { rewriteCurrentDocuments } from '../../core/records/search-rows';
 import { withUserLock } from '../../core/records/user-lock';
 import type { Services } from '../../core/services';
+import type { Transaction } from '../../db/database';
 import { documents } from '../../db/schema';
 import { attachPage, detachPage, listPages, updatePagePositions } from './pages';
 import { completeUpload } from './upload-completion';
@@ -44,6 +46,17 @@ export function createDocumentOperations(services: Services): DocumentOperations
   const { database, fileStore, uploadStore, recordReader } = services;
   const { listDocuments, getDocument } = recordReader;
 
+  function writeDocuments<Result>(
+    userId: string,
+    runWrites: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    return withUserLock(database, userId, async (transaction) => {
+      const result = await runWrites(transaction);
+      await rewriteCurrentDocuments(transaction, userId);
+      return result;
+    });
+  }
+
   async function storePage(key: RecordKey, filePath: string, pageId?: string): Promise<DocumentRecord> {
     const file = { ownerUserId: key.userId, filePath, ...PAGE_CONVERSION };
     await fileStore.storeFile(file, (transaction, fileId) => attachPage(transaction, key, fileId, pageId));
@@ -57,21 +70,21 @@ export function createDocumentOperations(services: Services): DocumentOperations
     storePage,
 
     async createDocument(userId, request) {
-      const key = await withUserLock(database, userId, (transaction) =>
+      const key = await writeDocuments(userId, (transaction) =>
         createRecord(transaction, DOCUMENT_KIND, userId, request),
       );
       return getDocument(key);
     },
 
     async updateDocument(key, request) {
-      await withUserLock(database, key.userId, (transaction) =>
+      await writeDocuments(key.userId, (transaction) =>
         updateRecord(transaction, DOCUMENT_KIND, key, request),
       );
       return getDocument(key);
     },
 
     async deleteDocument(key) {
-      await withUserLock(database, key.userId, async (transaction) => {
+      await writeDocuments(key.userId, async (transaction) => {
         const fileIds = (await listPages(transaction, key)).map((page) => page.fileId);
         await deleteRecord(transaction, DOCUMENT_KIND, key);
         await releaseFiles(transaction, fileIds);

@@ -7,4 +7,13 @@ export const ACCESS_CASES: AccessCase[] = [
     expected: allowActiveStaff(),
     buildRequest: ({ callers }) => ({ params: { userId: callers.owner.user.id } }),
   },
+  { route: 'GET /api/company/crew-export', expected: allowStaff() },
+  {
+    route: 'GET /api/company/jobs/{id}/candidates',
+    expected: allowActiveStaff(),
+    buildRequest: ({ jobId }) => ({ params: { id: jobId } }),
+  },
+  { route: 'GET /api/company/boards/expiring', expected: allowStaff() },
+  { route: 'GET /api/company/boards/due-off', expected: allowStaff() },
+  { route: 'GET /api/company/vessels', expected: allowStaff() },
 ];
