@@ -14,8 +14,11 @@ import type { CompanyMembership } from '@berthbook/domain/schemas/membership';
 import { useNavigate } from '@tanstack/react-router';
 import { Lock, UserPlus } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { ApplicantFit } from './ApplicantFit';
 import { APPLICATION_BADGES } from './application-text';
 import { ApplicationActions } from './ApplicationActions';
+import { ApplicationNotes } from './ApplicationNotes';
+import { FillJobPrompts } from './FillJobPrompts';
 
 function NonMemberNotice({ membership }: { membership: CompanyMembership }): ReactElement {
   const { id, status, fullName, email } = membership;
@@ -39,7 +42,7 @@ function NonMemberNotice({ membership }: { membership: CompanyMembership }): Rea
 }
 
 function ApplicationDetail({ application }: { application: CompanyApplication }): ReactElement {
-  const { jobTitle, status, profileSnapshotAt, applicant, membership } = application;
+  const { id, jobId, jobTitle, status, profileSnapshotAt, applicant, membership } = application;
   return (
     <>
       <div className="flex items-start justify-between gap-4">
@@ -51,13 +54,18 @@ function ApplicationDetail({ application }: { application: CompanyApplication })
         </div>
         <Badge {...APPLICATION_BADGES[status]} />
       </div>
+      <FillJobPrompts jobId={jobId} />
       {applicant?.hasChangedSinceApplying && (
         <Banner severity="warning">
           <b>Changed since applying.</b> You are reading the current record.
         </Banner>
       )}
       {applicant ? (
-        <SeafarerRecordView userId={applicant.userId} />
+        <>
+          <ApplicantFit checks={applicant.fit} />
+          <SeafarerRecordView userId={applicant.userId} />
+          <ApplicationNotes applicationId={id} />
+        </>
       ) : (
         <NonMemberNotice membership={membership} />
       )}

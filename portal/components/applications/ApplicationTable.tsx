@@ -1,3 +1,4 @@
+import { FitBadge } from '@/components/fit/FitBadge';
 import { PagedTable } from '@/components/table/PagedTable';
 import { RowLink, RowSummary } from '@/components/table/RowSummary';
 import type { TableColumn } from '@/components/table/table-model';
@@ -7,6 +8,7 @@ import { ButtonLink } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useApplications } from '@/hooks/applications/useApplications';
 import { formatTimestamp, joinDetails } from '@/lib/format';
+import { listGaps } from '@berthbook/domain/rules/job-fit';
 import type { CompanyApplication } from '@berthbook/domain/schemas/application';
 import { useSearch } from '@tanstack/react-router';
 import { ClipboardList, SearchX } from 'lucide-react';
@@ -51,6 +53,12 @@ const COLUMNS: TableColumn<CompanyApplication>[] = [
     isSecondary: true,
     getSortValue: ({ profileSnapshotAt }) => profileSnapshotAt,
     renderCell: ({ profileSnapshotAt }) => formatTimestamp(profileSnapshotAt),
+  },
+  {
+    id: 'fit',
+    header: 'Fit',
+    getSortValue: ({ applicant }) => applicant && listGaps(applicant.fit).length,
+    renderCell: ({ applicant }) => applicant && <FitBadge checks={applicant.fit} />,
   },
   {
     id: 'status',

@@ -1,3 +1,4 @@
+import { FillJobPrompts } from '@/components/applications/FillJobPrompts';
 import { QueryGate } from '@/components/ui/QueryGate';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/hooks/auth/useSession';
@@ -50,10 +51,13 @@ export function Overview(): ReactElement {
         )}
       </QueryGate>
       {account.status === 'approved' && (
-        <div className="grid gap-4 lg:grid-cols-2">
-          <NewApplicationsCard />
-          <JoinRequestsCard />
-        </div>
+        <>
+          <FillJobPrompts />
+          <div className="grid gap-4 lg:grid-cols-2">
+            <NewApplicationsCard />
+            <JoinRequestsCard />
+          </div>
+        </>
       )}
       <OpenJobsCard />
     </>

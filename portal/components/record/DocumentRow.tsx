@@ -3,9 +3,9 @@ import { formatDistance, joinDetails } from '@/lib/format';
 import { formatDate } from '@berthbook/domain/dates/date-text';
 import type { IsoDate } from '@berthbook/domain/dates/iso-date';
 import { getDocumentStatus, type DocumentStatus } from '@berthbook/domain/rules/document-status';
-import type { DocumentRecord } from '@berthbook/domain/schemas/document';
 import { Archive, Check, Clock, TriangleAlert } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
+import { DocumentCheckControl, type DocumentCheckProps } from './DocumentCheckControl';
 import { ScanViewer } from './ScanViewer';
 
 const STATUS_BADGES: Record<DocumentStatus | 'archived', BadgeProps> = {
@@ -15,18 +15,18 @@ const STATUS_BADGES: Record<DocumentStatus | 'archived', BadgeProps> = {
   archived: { label: 'Archived', icon: Archive, tone: 'muted' },
 };
 
-interface DocumentRowProps {
-  document: DocumentRecord;
+interface DocumentRowProps extends DocumentCheckProps {
   today: IsoDate;
   /** Archived by hand or by a renewal. */
   isInArchive: boolean;
 }
 
-export function DocumentRow({ document, today, isInArchive }: DocumentRowProps): ReactElement {
+export function DocumentRow({ document, check, today, isInArchive }: DocumentRowProps): ReactElement {
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { title, number, issuer, issueDate, expiryDate, pages } = document;
   const [firstPage] = pages;
   const details = joinDetails(number, issuer, issueDate && `Issued ${formatDate(issueDate)}`);
+  const checkControl = <DocumentCheckControl document={document} check={check} />;
 
   return (
     <li className="relative flex gap-3 p-3 has-[button:hover]:bg-inset/60">
@@ -55,12 +55,14 @@ export function DocumentRow({ document, today, isInArchive }: DocumentRowProps):
             : 'Does not expire'}
         </p>
         <p className="text-xs text-muted">{details}</p>
+        {checkControl}
       </div>
       {isViewerOpen && (
         <ScanViewer
           title={title}
           description={joinDetails(details, expiryDate && `Expiry ${formatDate(expiryDate)}`)}
           pages={pages}
+          footer={checkControl}
           onClose={() => setIsViewerOpen(false)}
         />
       )}

@@ -41,7 +41,13 @@ export function DocumentsSection({ record }: { record: SeafarerRecord }): ReactN
     <PanelSection key={title} title={title}>
       <ul aria-label={title} className="divide-y border">
         {items.map((document) => (
-          <DocumentRow key={document.id} document={document} today={today} isInArchive={isInArchive} />
+          <DocumentRow
+            key={document.id}
+            document={document}
+            check={record.documentChecks.find(({ documentId }) => documentId === document.id)}
+            today={today}
+            isInArchive={isInArchive}
+          />
         ))}
       </ul>
     </PanelSection>

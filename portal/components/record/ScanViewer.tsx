@@ -3,12 +3,13 @@ import { ButtonAnchor, IconButton } from '@/components/ui/Button';
 import { Modal } from '@/components/ui/Modal';
 import type { StoredFile } from '@berthbook/domain/schemas/document';
 import { ExternalLink, X } from 'lucide-react';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 interface ScanViewerProps {
   title: string;
   description: string;
   pages: StoredFile[];
+  footer?: ReactNode;
   onClose: () => void;
 }
 
@@ -28,7 +29,7 @@ function PageContent({ page, label }: { page: StoredFile; label: string }): Reac
   );
 }
 
-export function ScanViewer({ pages, ...modalProps }: ScanViewerProps): ReactElement | null {
+export function ScanViewer({ pages, footer, ...modalProps }: ScanViewerProps): ReactElement | null {
   const [selectedPageId, setSelectedPageId] = useState<string | null>(null);
   const page = pages.find(({ id }) => id === selectedPageId) ?? pages[0];
   if (!page) return null;
@@ -70,6 +71,7 @@ export function ScanViewer({ pages, ...modalProps }: ScanViewerProps): ReactElem
           ))}
         </div>
       )}
+      {footer}
     </Modal>
   );
 }

@@ -1,7 +1,7 @@
+import { DECISION_TEXTS, type DecisionStep } from '@/components/applications/decision-texts';
 import { useAction, type Action } from '@/hooks/useAction';
 import { useBulkResultToast } from '@/hooks/useBulkResultToast';
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
-import { formatCount } from '@/lib/format';
 import { useSessionScope } from '@/lib/session-scope';
 import { getNextApplicationStatus } from '@berthbook/domain/rules/application-steps';
 import type {
@@ -42,25 +42,13 @@ export function useOpenedApplication(id: string): UseQueryResult<CompanyApplicat
   return query;
 }
 
-export function useShortlistApplications(): Action<string[]> {
+export function useApplicationDecision(step: DecisionStep): Action<CompanyApplication[]> {
   const { api } = useSessionScope();
   const showResult = useBulkResultToast('application');
+  const { outcome, getConfirmation } = DECISION_TEXTS[step];
   return useAction({
-    sendRequest: async (ids) =>
-      showResult(await api.decideApplications({ ids, step: 'shortlist' }), 'shortlisted'),
-  });
-}
-
-export function useRejectApplications(): Action<string[]> {
-  const { api } = useSessionScope();
-  const showResult = useBulkResultToast('application');
-  return useAction({
-    getConfirmation: (ids) => ({
-      title: `Reject ${formatCount(ids.length, 'application')}?`,
-      message:
-        'This cannot be undone. If someone joined only to apply, their record closes with their last open application.',
-      confirmLabel: 'Reject',
-    }),
-    sendRequest: async (ids) => showResult(await api.decideApplications({ ids, step: 'reject' }), 'rejected'),
+    getConfirmation,
+    sendRequest: async (applications) =>
+      showResult(await api.decideApplications({ ids: applications.map(({ id }) => id), step }), outcome),
   });
 }

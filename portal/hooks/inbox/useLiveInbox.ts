@@ -7,12 +7,17 @@ import { useThrottledCallback } from 'use-debounce';
 
 /** A notice to many members arrives as a burst of events. */
 const REFETCH_THROTTLE_MS = 500;
+/** A seafarer's answer to an offer arrives as `thread:updated`, and changes these queries. */
+const HIRING_QUERY_NAMES = ['applications', 'application', 'jobs', 'job', 'candidates'];
 
 export function useLiveInbox(): void {
   const { connection, queryClient } = useSessionScope();
   const { showToast } = useFeedback();
   const isApproved = useSession().account.status === 'approved';
   const scheduleRefetch = useThrottledCallback(() => void refetchInbox(queryClient), REFETCH_THROTTLE_MS);
+  const scheduleHiringRefetch = useThrottledCallback(() => {
+    for (const name of HIRING_QUERY_NAMES) void queryClient.invalidateQueries({ queryKey: [name] });
+  }, REFETCH_THROTTLE_MS);
 
   useEffect(() => {
     if (!isApproved) return;
@@ -28,7 +33,10 @@ export function useLiveInbox(): void {
           connect: scheduleRefetch,
           'message:new': scheduleRefetch,
           'thread:read': scheduleRefetch,
-          'thread:updated': scheduleRefetch,
+          'thread:updated': () => {
+            scheduleRefetch();
+            scheduleHiringRefetch();
+          },
         },
       );
       window.addEventListener('online', reconnectNow, { signal });
@@ -38,5 +46,5 @@ export function useLiveInbox(): void {
       showToast('New messages may appear late. Reload the page to fix this.', 'error'),
     );
     return () => controller.abort();
-  }, [isApproved, connection, scheduleRefetch, showToast]);
+  }, [isApproved, connection, scheduleRefetch, scheduleHiringRefetch, showToast]);
 }

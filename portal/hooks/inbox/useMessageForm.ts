@@ -1,5 +1,6 @@
 import { useSchemaForm, type SchemaForm } from '@/hooks/form/useSchemaForm';
 import { useUnsavedChangesGuard } from '@/hooks/form/useUnsavedChangesGuard';
+import { useIdempotentSend } from '@/hooks/useIdempotentSend';
 import { refetchInbox } from '@/lib/queries';
 import { useSessionScope } from '@/lib/session-scope';
 import { ERROR_MESSAGES } from '@berthbook/domain/errors';
@@ -24,7 +25,7 @@ export function useMessageForm(
 ): MessageForm {
   const { api, queryClient } = useSessionScope();
   const lastUpload = useRef<{ file: File; id: string }>(null);
-  const lastAttempt = useRef<{ contentKey: string; id: string }>(null);
+  const sendMessageOnce = useIdempotentSend(sendMessage);
 
   async function uploadFileOnce(file: File): Promise<string> {
     if (lastUpload.current?.file !== file) {
@@ -34,19 +35,9 @@ export function useMessageForm(
     return lastUpload.current.id;
   }
 
-  /** A failed attempt may have been stored, so a retry with the same `content` reuses its id. */
-  function getMessageId(content: CompanyMessage): string {
-    const contentKey = JSON.stringify(content);
-    if (lastAttempt.current?.contentKey !== contentKey) {
-      lastAttempt.current = { contentKey, id: crypto.randomUUID() };
-    }
-    return lastAttempt.current.id;
-  }
-
   async function submitDraft({ file, ...draft }: MessageFormValues): Promise<void> {
     const content = { ...draft, attachmentId: file ? await uploadFileOnce(file) : undefined };
-    await sendMessage({ ...content, id: getMessageId(content) });
-    lastAttempt.current = null;
+    await sendMessageOnce(content);
     void refetchInbox(queryClient);
   }
 

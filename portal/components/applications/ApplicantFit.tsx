@@ -1,0 +1,38 @@
+import { FitBadge } from '@/components/fit/FitBadge';
+import { FitList } from '@/components/fit/FitList';
+import { Text } from '@/components/ui/Text';
+import { formatCount } from '@/lib/format';
+import { listGaps } from '@berthbook/domain/rules/job-fit';
+import type { FitCheck } from '@berthbook/domain/schemas/fit';
+import { ChevronDown } from 'lucide-react';
+import type { ReactElement } from 'react';
+
+/** Gaps are always visible. Met requirements are collapsed, which keeps the record in view. */
+export function ApplicantFit({ checks }: { checks: FitCheck[] }): ReactElement {
+  const gaps = listGaps(checks);
+  const metChecks = checks.filter(({ isMet }) => isMet);
+  return (
+    <section aria-label="Fit for this berth" className="border">
+      <div className="space-y-3 p-4">
+        <div className="flex items-center justify-between gap-4">
+          <Text as="h3" variant="strong" className="font-bold">
+            Fit for this berth
+          </Text>
+          <FitBadge checks={checks} />
+        </div>
+        {gaps.length > 0 && <FitList checks={gaps} />}
+      </div>
+      {metChecks.length > 0 && (
+        <details className="group border-t">
+          <summary className="flex min-h-11 cursor-pointer items-center justify-between px-4 font-medium text-link hover:bg-inset/60 [&::-webkit-details-marker]:hidden">
+            {formatCount(metChecks.length, 'requirement')} met
+            <ChevronDown size={18} className="group-open:rotate-180" />
+          </summary>
+          <div className="px-4 pb-4 pt-1">
+            <FitList checks={metChecks} />
+          </div>
+        </details>
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,61 @@
+import type { DialogRequest } from '@/hooks/useFeedback';
+import { formatCount } from '@/lib/format';
+import { listGaps } from '@berthbook/domain/rules/job-fit';
+import type { ApplicationDecision, CompanyApplication } from '@berthbook/domain/schemas/application';
+import { formatApplicantNames } from './application-text';
+
+export type DecisionStep = Exclude<ApplicationDecision['step'], 'view'>;
+
+interface DecisionTexts {
+  label: string;
+  /** Completes a toast such as `2 applications …`. */
+  outcome: string;
+  getConfirmation?: (applications: CompanyApplication[]) => DialogRequest;
+}
+
+function getOfferConfirmation(applications: CompanyApplication[]): DialogRequest {
+  const applicationsWithGaps = applications.filter(
+    ({ applicant }) => applicant && listGaps(applicant.fit).length > 0,
+  );
+  const sentences = [
+    'They are told at once, and accept or decline in the app.',
+    applications.length > 1 && 'Every one of them can accept.',
+    applicationsWithGaps.length > 0 &&
+      `Not every requirement is met by ${formatApplicantNames(applicationsWithGaps)}.`,
+  ];
+  return {
+    title: `Offer the berth to ${formatApplicantNames(applications)}?`,
+    message: sentences.filter(Boolean).join(' '),
+    confirmLabel: 'Send offer',
+    isDestructive: false,
+  };
+}
+
+function getRejectConfirmation(applications: CompanyApplication[]): DialogRequest {
+  const acceptedApplications = applications.filter(({ status }) => status === 'accepted');
+  const sentences = [
+    acceptedApplications.length > 0 &&
+      `You are calling off the berth that ${formatApplicantNames(acceptedApplications)} accepted.`,
+    'This cannot be undone. If someone joined only to apply, their record closes with their last open application.',
+  ];
+  return {
+    title: `Reject ${formatCount(applications.length, 'application')}?`,
+    message: sentences.filter(Boolean).join(' '),
+    confirmLabel: 'Reject',
+  };
+}
+
+export const DECISION_TEXTS: Record<DecisionStep, DecisionTexts> = {
+  shortlist: { label: 'Shortlist', outcome: 'shortlisted' },
+  offer: { label: 'Offer', outcome: 'answered with an offer', getConfirmation: getOfferConfirmation },
+  retract: {
+    label: 'Retract offer',
+    outcome: 'back on the shortlist',
+    getConfirmation: (applications) => ({
+      title: `Retract the offer to ${formatApplicantNames(applications)}?`,
+      message: 'They are told at once, and stay on the shortlist.',
+      confirmLabel: 'Retract offer',
+    }),
+  },
+  reject: { label: 'Reject', outcome: 'rejected', getConfirmation: getRejectConfirmation },
+};
