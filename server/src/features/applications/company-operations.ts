@@ -1,3 +1,4 @@
+import { toIsoDate } from '@berthbook/domain/dates/iso-date';
 import type {
   ApplicationDecision,
   ApplicationQuery,
@@ -6,8 +7,9 @@ import type {
 import type { Company } from '@berthbook/domain/schemas/company';
 import type { BulkResult, ListPage } from '@berthbook/domain/schemas/http';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { assertApproved, canReadRecord, canSeeMembership } from '../../core/access';
+import { assertApproved, canReadRecord } from '../../core/access';
 import { ApiError } from '../../core/api-error';
+import { computeMemberFits } from '../../core/crew/member-fit';
 import { buildBulkResult } from '../../core/hiring/bulk-result';
 import { findAndLockApplications, isVisibleMembership } from '../../core/hiring/company-applications';
 import { COMPANY_MEMBERSHIP_COLUMNS } from '../../core/hiring/company-membership';
@@ -31,6 +33,15 @@ const APPLICATION_COLUMNS = {
   jobTitle: jobs.title,
   status: applications.status,
   profileSnapshotAt: applications.profileSnapshotAt,
+  userId: applications.userId,
+  job: {
+    id: jobs.id,
+    rank: jobs.rank,
+    vesselType: jobs.vesselType,
+    joiningDate: jobs.joiningDate,
+    durationMonths: jobs.durationMonths,
+    requirements: jobs.requirements,
+  },
   membership: COMPANY_MEMBERSHIP_COLUMNS,
   profile: {
     userId: profiles.userId,
@@ -64,9 +75,10 @@ export function createCompanyApplicationOperations(services: Services): CompanyA
       .where(condition)
       .orderBy(...buildOrderBy(KEYSET))
       .limit(PAGE_QUERY_LIMIT);
-    return rows.map(({ profile, hasChangedSinceApplying, ...application }) => ({
+    const fits = await computeMemberFits(database, company, rows, toIsoDate(new Date()));
+    return rows.map(({ userId, job, profile, hasChangedSinceApplying, ...application }, index) => ({
       ...application,
-      applicant: profile && { ...profile, hasChangedSinceApplying },
+      applicant: profile && { ...profile, hasChangedSinceApplying, fit: fits[index] ?? [] },
     }));
   }
 
