@@ -45,7 +45,11 @@ export async function readAvailabilityFacts(
       .from(applications)
       .innerJoin(jobs, eq(jobs.id, applications.jobId))
       .where(
-        and(isAmong(applications.userId, userIds), eq(jobs.accountId, accountId), eq(applications.status, 'accepted')),
+        and(
+          isAmong(applications.userId, userIds),
+          eq(jobs.accountId, accountId),
+          eq(applications.status, 'accepted'),
+        ),
       ),
   ]);
 

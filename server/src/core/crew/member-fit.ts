@@ -57,13 +57,21 @@ async function readServedDays(
   today: IsoDate,
 ): Promise<Map<number, ServedDays>> {
   const pairsJson = JSON.stringify(
-    pairs.map(({ userId, job: { rankKey, vesselTypeKeys } }, index) => ({ index, userId, rankKey, vesselTypeKeys })),
+    pairs.map(({ userId, job: { rankKey, vesselTypeKeys } }, index) => ({
+      index,
+      userId,
+      rankKey,
+      vesselTypeKeys,
+    })),
   );
   const rows = await executor
     .select({
       index: sql<number>`pair.index`,
       servedDaysInRank: sumServedDays(sql`${serviceSpans.rankKey} = pair."rankKey"`, today),
-      servedDaysOnVesselType: sumServedDays(sql`${serviceSpans.vesselTypeKeys} && pair."vesselTypeKeys"`, today),
+      servedDaysOnVesselType: sumServedDays(
+        sql`${serviceSpans.vesselTypeKeys} && pair."vesselTypeKeys"`,
+        today,
+      ),
     })
     .from(serviceSpans)
     .innerJoin(
@@ -105,7 +113,8 @@ export async function computeMemberFits(
 
   return preparedPairs.map(({ userId, job }, index) => {
     if (!readableUserIds.has(userId)) return [];
-    const { availableFrom, assignments, acceptedBerths } = availabilityByUserId.get(userId) ?? createEmptyAvailability();
+    const { availableFrom, assignments, acceptedBerths } =
+      availabilityByUserId.get(userId) ?? createEmptyAvailability();
     return job.checkFit({
       availableFrom,
       assignments,

@@ -1,11 +1,29 @@
 import { shiftByDays, type IsoDate } from '@berthbook/domain/dates/iso-date';
-import type { CrewMember, DueOffQuery, ExpiringDocument, ExpiringQuery } from '@berthbook/domain/schemas/crew';
+import type {
+  CrewMember,
+  DueOffQuery,
+  ExpiringDocument,
+  ExpiringQuery,
+} from '@berthbook/domain/schemas/crew';
 import type { ListPage } from '@berthbook/domain/schemas/http';
 import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import { canReadRecord } from '../../core/access';
-import { buildOrderBy, isAfterCursor, PAGE_QUERY_LIMIT, toListPage, type Keyset } from '../../core/pagination';
+import {
+  buildOrderBy,
+  isAfterCursor,
+  PAGE_QUERY_LIMIT,
+  toListPage,
+  type Keyset,
+} from '../../core/pagination';
 import { currentDocuments, documents, memberships, profiles, shipStays } from '../../db/schema';
-import { isCurrentStay, matchesVessel, selectMemberPage, STAY_COLUMNS, toCurrentShip, type CrewScope } from './member-rows';
+import {
+  isCurrentStay,
+  matchesVessel,
+  selectMemberPage,
+  STAY_COLUMNS,
+  toCurrentShip,
+  type CrewScope,
+} from './member-rows';
 
 /** The cursor holds the expiry date as its midnight in UTC, of which PostgreSQL reads only the date. */
 const EXPIRY_KEYSET: Keyset = {
@@ -60,7 +78,10 @@ export async function listExpiringDocuments(
 }
 
 /** Members on board, earliest sign-off first, and those without one last. */
-export function listDueOff(scope: CrewScope, { vesselName, cursor }: DueOffQuery): Promise<ListPage<CrewMember>> {
+export function listDueOff(
+  scope: CrewScope,
+  { vesselName, cursor }: DueOffQuery,
+): Promise<ListPage<CrewMember>> {
   const isOnBoard = and(isNotNull(shipStays.userId), matchesVessel(vesselName));
   return selectMemberPage(scope, isOnBoard, DUE_OFF_KEYSET, cursor);
 }

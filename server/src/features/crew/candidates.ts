@@ -26,7 +26,10 @@ function comparePositions([firstValue, firstId]: Position, [secondValue, secondI
 
 /** The order depends on each member's fit, so every page compares the job with all members of its rank. */
 async function rankMembers({ database, company, today }: CrewScope, jobId: string): Promise<RankedMember[]> {
-  const [job] = await database.select().from(jobs).where(and(eq(jobs.id, jobId), eq(jobs.accountId, company.id)));
+  const [job] = await database
+    .select()
+    .from(jobs)
+    .where(and(eq(jobs.id, jobId), eq(jobs.accountId, company.id)));
   if (!job) throw new ApiError('not_found');
 
   const rows = await database

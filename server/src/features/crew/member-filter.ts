@@ -81,7 +81,8 @@ export async function buildMemberFilter(scope: CrewScope, query: CrewQuery): Pro
   if (presence) conditions.push(PRESENCE_CONDITIONS[presence]);
   if (availableBy) conditions.push(await buildAvailabilityCondition(scope, profileCondition, availableBy));
   if (documentType) conditions.push(holdsDocument(documentType, query.documentValidUntil ?? today));
-  if (monthsInRank) conditions.push(hasServed(eq(serviceSpans.rankKey, profiles.rankKey), monthsInRank, today));
+  if (monthsInRank)
+    conditions.push(hasServed(eq(serviceSpans.rankKey, profiles.rankKey), monthsInRank, today));
   if (vesselType) {
     const isCredited = arrayOverlaps(serviceSpans.vesselTypeKeys, listCreditedVesselTypeKeys(vesselType));
     conditions.push(hasServed(isCredited, query.monthsOnVesselType ?? 0, today));

@@ -29,7 +29,12 @@ export function buildMemberKeyset({ sort = 'name', order = 'asc' }: CrewQuery): 
 }
 
 export async function listMembers(scope: CrewScope, query: CrewQuery): Promise<ListPage<CrewMember>> {
-  return selectMemberPage(scope, await buildMemberFilter(scope, query), buildMemberKeyset(query), query.cursor);
+  return selectMemberPage(
+    scope,
+    await buildMemberFilter(scope, query),
+    buildMemberKeyset(query),
+    query.cursor,
+  );
 }
 
 /** CSV of every match. */

@@ -6,7 +6,13 @@ import type { ListPage } from '@berthbook/domain/schemas/http';
 import { toSearchKey } from '@berthbook/domain/text';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { canReadRecord } from '../../core/access';
-import { buildOrderBy, isAfterCursor, PAGE_QUERY_LIMIT, toListPage, type Keyset } from '../../core/pagination';
+import {
+  buildOrderBy,
+  isAfterCursor,
+  PAGE_QUERY_LIMIT,
+  toListPage,
+  type Keyset,
+} from '../../core/pagination';
 import { buildFileUrl } from '../../core/records/record-reader';
 import type { Database } from '../../db/database';
 import { memberships, profiles, shipStays, users } from '../../db/schema';
@@ -47,7 +53,10 @@ export function matchesVessel(vesselName: string | undefined): SQL | undefined {
 }
 
 /** A stored stay is equivalent to one open assignment that lasts from its sign-on to its planned sign-off. */
-export function toCurrentShip(stay: Omit<ShipAssignment, 'signOff'> | null, today: IsoDate): CrewMember['currentShip'] {
+export function toCurrentShip(
+  stay: Omit<ShipAssignment, 'signOff'> | null,
+  today: IsoDate,
+): CrewMember['currentShip'] {
   const ship = stay && findCurrentShip([{ ...stay, signOff: null }], today);
   if (!ship) return null;
   const { assignment, daysOnBoard, signOffDate, isNearLimit } = ship;
@@ -77,7 +86,11 @@ export async function selectMembers(
 
   return rows.map(({ sortValue, photoFileId, stay, ...fields }) => ({
     sortValue: String(sortValue),
-    member: { ...fields, photoUrl: photoFileId && buildFileUrl(photoFileId), currentShip: toCurrentShip(stay, today) },
+    member: {
+      ...fields,
+      photoUrl: photoFileId && buildFileUrl(photoFileId),
+      currentShip: toCurrentShip(stay, today),
+    },
   }));
 }
 
@@ -87,7 +100,12 @@ export async function selectMemberPage(
   keyset: Keyset,
   cursor: string | undefined,
 ): Promise<ListPage<CrewMember>> {
-  const rows = await selectMembers(scope, and(condition, isAfterCursor(keyset, cursor)), keyset, PAGE_QUERY_LIMIT);
+  const rows = await selectMembers(
+    scope,
+    and(condition, isAfterCursor(keyset, cursor)),
+    keyset,
+    PAGE_QUERY_LIMIT,
+  );
   const page = toListPage(keyset, rows, ({ sortValue, member }) => [sortValue, member.membershipId]);
   return { ...page, items: page.items.map(({ member }) => member) };
 }

@@ -1,6 +1,14 @@
 import { toIsoDate } from '@berthbook/domain/dates/iso-date';
 import type { StaffSession } from '@berthbook/domain/schemas/company';
-import { candidateSchema, crewMemberSchema, crewQuerySchema, dueOffQuerySchema, expiringDocumentSchema, expiringQuerySchema, seafarerRecordSchema } from '@berthbook/domain/schemas/crew';
+import {
+  candidateSchema,
+  crewMemberSchema,
+  crewQuerySchema,
+  dueOffQuerySchema,
+  expiringDocumentSchema,
+  expiringQuerySchema,
+  seafarerRecordSchema,
+} from '@berthbook/domain/schemas/crew';
 import { idField } from '@berthbook/domain/schemas/fields';
 import { createListSchema, pageQuerySchema } from '@berthbook/domain/schemas/http';
 import { createRoute } from '@hono/zod-openapi';
