@@ -5,7 +5,7 @@ import type { DocumentFields } from '@berthbook/domain/schemas/document';
 import type { ProfileUpdate } from '@berthbook/domain/schemas/profile';
 import { buildAssignments, buildDocuments } from './seafarer-career';
 
-const HOME_PORTS = {
+export const HOME_PORTS = {
   Philippines: 'Manila',
   India: 'Kochi',
   Indonesia: 'Surabaya',
@@ -44,12 +44,12 @@ export const CREW_ROWS: CrewRow[] = [
   ['Ioana Mostră', 'Fourth Engineer', 'Romania', 'member'],
   ['Kasia Próbka', 'Electro-Technical Officer', 'Poland', 'member'],
   ['Rogelio Muestra', 'Bosun', 'Philippines', 'member'],
-  ['Niño Sample', 'Able Seafarer', 'Philippines', 'member', 'shortlist'],
+  ['Niño Sample', 'Able Seafarer', 'Philippines', 'member', 'offer'],
   ['Agus Example', 'Able Seafarer', 'Indonesia', 'member', 'submit'],
   ['Tuấn Specimen', 'Ordinary Seafarer', 'Vietnam', 'member'],
   ['Suresh Namuna', 'Fitter', 'India', 'member'],
   ['Efren Fictional', 'Motorman', 'Philippines', 'member'],
-  ['Wayan Specimen', 'Chief Cook', 'Indonesia', 'member', 'view'],
+  ['Wayan Specimen', 'Chief Cook', 'Indonesia', 'member', 'accept'],
   ['Paolo Example', 'Messman', 'Philippines', 'requester'],
   ['Iryna Sample', 'Third Officer', 'Ukraine', 'requester'],
   ['Arjun Specimen', 'Engine Cadet', 'India', 'requester'],

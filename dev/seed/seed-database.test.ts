@@ -1,8 +1,8 @@
 import { APPLICATION_STATUSES } from '@berthbook/domain/rules/application-steps';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { setUpTestServer } from '../../server/test-support/test-server';
 import { seedDatabase } from './seed-database';
-import { ADMIN_LOGIN, SEAFARER_LOGIN } from './test-logins';
+import { ADMIN_LOGIN, CHIEF_ENGINEER_LOGIN, SEAFARER_LOGIN } from './test-logins';
 
 const server = await setUpTestServer();
 const companies = await seedDatabase(server);
@@ -15,7 +15,7 @@ async function getAsAdmin(path) {
 
 test('gives the main company members, requests, jobs and new applications', async () => {
   expect(await getAsAdmin('/overview')).toEqual({
-    memberCount: 25,
+    memberCount: 2000,
     joinRequestCount: 4,
     openJobCount: 5,
     newApplicationCount: 5,
@@ -39,6 +39,19 @@ test('gives the test seafarer an unacknowledged travel notice with a ticket', as
     fullName: 'Marina Specimen',
     category: 'travel',
     attachment: { fileName: 'E-ticket MNL-SIN.jpg' },
+  });
+});
+
+describe("the candidates for the chief engineer's job", async () => {
+  const job = (await getAsAdmin('/jobs')).items.find(({ rank }) => rank === 'Chief Engineer');
+  const { items } = await getAsAdmin(`/jobs/${job.id}/candidates`);
+
+  test('start with the test login', () => {
+    expect(items[0]).toMatchObject({ email: CHIEF_ENGINEER_LOGIN.email, ready: true });
+  });
+
+  test.each([0, 1])('include several with %i gaps', (gapCount) => {
+    expect(items.filter(({ gaps }) => gaps.length === gapCount).length).toBeGreaterThan(3);
   });
 });
 

@@ -53,7 +53,8 @@ async function seedCareer(api: SeafarerApi, today: IsoDate): Promise<void> {
 /** The visitor stays unconfirmed, as after a real registration. */
 async function confirmSeededAddresses({ database }: Services): Promise<void> {
   const seededUsers = await database.query.users.findMany({
-    where: ({ email }, { ne }) => ne(email, VISITOR_LOGIN.email),
+    where: ({ email, emailConfirmedAt }, { and, isNull, ne }) =>
+      and(isNull(emailConfirmedAt), ne(email, VISITOR_LOGIN.email)),
   });
   for (const { id, createdAt } of seededUsers)
     await updateUser(database, id, { emailConfirmedAt: createdAt });

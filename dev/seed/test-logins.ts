@@ -12,6 +12,12 @@ export const SEAFARER_LOGIN: TestLogin = {
   password: TEST_PASSWORD,
 };
 
+export const CHIEF_ENGINEER_LOGIN: TestLogin = {
+  label: 'Chief engineer ready for a bulk carrier',
+  email: 'chief.engineer@example.com',
+  password: TEST_PASSWORD,
+};
+
 export const VISITOR_LOGIN: TestLogin = {
   label: 'Newly registered visitor',
   email: 'noel.newcomer@example.com',
@@ -30,4 +36,10 @@ export const RECRUITER_LOGIN: TestLogin = {
   password: TEST_PASSWORD,
 };
 
-export const TEST_LOGINS: TestLogin[] = [SEAFARER_LOGIN, VISITOR_LOGIN, ADMIN_LOGIN, RECRUITER_LOGIN];
+export const TEST_LOGINS: TestLogin[] = [
+  SEAFARER_LOGIN,
+  CHIEF_ENGINEER_LOGIN,
+  VISITOR_LOGIN,
+  ADMIN_LOGIN,
+  RECRUITER_LOGIN,
+];
