@@ -9,7 +9,7 @@ export interface AddressEntry {
 }
 
 const CELL_PATTERN = /(?:"[^"\t]*"|[^,;\t])+/g;
-const HEADING_PATTERN = /^[\p{L} "]{0,30}\be[- ]?mails?\b[\p{L}\d ":]{0,30}$/iu;
+const HEADING_PATTERN = /^"?((crew|seafarer|personal|contact) )?(e-?)?mails?([ _]?(address(es)?|id))?:?"?$/i;
 /** Also matches a mistyped address, which must be reported rather than skipped as a name. */
 const ADDRESS_LIKE_PATTERN = /[@<]|\.[a-z]{2,}$/;
 /** Captures the content of angle brackets, and consumes a quoted display name before them. */

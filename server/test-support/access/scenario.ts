@@ -9,6 +9,7 @@ import {
   requestMembership,
   type TestStaff,
 } from '../hiring';
+import { createInvitationHelpers } from '../recruitment';
 import { createTestClient } from '../test-client';
 import type { TestServer } from '../test-server';
 
@@ -59,6 +60,7 @@ export async function createScenarioFactory(server: TestServer) {
 
     return {
       ...helpers,
+      ...createInvitationHelpers(server),
       callers,
       documentId,
       assignmentId,

@@ -52,6 +52,8 @@ test('a job counts its applications by status', async () => {
     submitted: 0,
     viewed: 0,
     shortlisted: 2,
+    offered: 0,
+    accepted: 0,
     rejected: 0,
     withdrawn: 1,
   });

@@ -6,6 +6,7 @@ import { buildDocument } from '../../../test-support/fixtures';
 import { createHiringHelpers } from '../../../test-support/hiring';
 import { sendMessage } from '../../../test-support/messaging';
 import { createPopulatedSeafarer } from '../../../test-support/populated-seafarer';
+import { checkDocument } from '../../../test-support/recruitment';
 import { setUpTestServer } from '../../../test-support/test-server';
 import { createUserHelpers, PASSWORD } from '../../../test-support/users';
 import { computeSha256 } from '../../core/sha256';
@@ -65,6 +66,9 @@ test('leaves nothing of the user in any table', async () => {
   await sendExpiryReminders(services, buildDocument().expiryDate);
   await server.anonymous.post('/api/auth/forgot', { email: user.email });
   await sendMessage(staff, seafarer, { body: 'Ж'.repeat(4000) });
+  await staff.post(`/api/company/applications/${applicationId}/notes`, { body: marker });
+  await checkDocument(staff, (await seafarer.get(`/api/documents/${documentId}`)).body);
+  await (await registerCompany()).post('/api/company/crew-invitations', { emails: [user.email] });
   const values = [
     user.id,
     user.email,
@@ -82,6 +86,9 @@ test('leaves nothing of the user in any table', async () => {
     .toEqual(
       expect.arrayContaining([
         'pgboss.job',
+        'public.application_notes',
+        'public.crew_invitations',
+        'public.document_checks',
         'public.rate_limits',
         'public.sent_reminders',
         'public.socket_payloads',

@@ -17,6 +17,30 @@ export const ACCESS_CASES: AccessCase[] = [
     expected: allowOwner(),
     buildRequest: buildApplicationRequest,
   },
+  {
+    route: 'POST /api/applications/{id}/accept',
+    expected: allowOwner(),
+    async buildRequest({ callers, applicationId }) {
+      await callers.activeStaff.post('/api/company/applications/decisions', {
+        ids: [applicationId],
+        step: 'offer',
+      });
+      return { params: { id: applicationId } };
+    },
+  },
+  {
+    route: 'GET /api/company/applications/{id}/notes',
+    expected: allowActiveStaff(),
+    buildRequest: buildApplicationRequest,
+  },
+  {
+    route: 'POST /api/company/applications/{id}/notes',
+    expected: allowActiveStaff(201),
+    buildRequest: ({ applicationId }) => ({
+      params: { id: applicationId },
+      json: { body: 'Good references.' },
+    }),
+  },
   { route: 'GET /api/company/applications', expected: allowStaff() },
   {
     route: 'GET /api/company/applications/{id}',

@@ -15,6 +15,7 @@ export const ACCESS_CASES: AccessCase[] = [
     expected: allowActiveStaff(),
     buildRequest: ({ jobId }) => ({ params: { id: jobId }, json: { title: 'Renamed' } }),
   },
+  { route: 'POST /api/company/jobs/{id}/fill', expected: allowActiveStaff(), buildRequest: buildJobRequest },
   { route: 'POST /api/company/jobs/{id}/close', expected: allowActiveStaff(), buildRequest: buildJobRequest },
   {
     route: 'POST /api/company/jobs/{id}/reopen',
