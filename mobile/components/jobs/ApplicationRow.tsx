@@ -5,14 +5,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useWithdrawApplication } from '@/hooks/jobs/useApplications';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import <OfferActions application={application} />
-{application.status !== 'offered' && getNextApplicationStatus } from '@berthbook/domain/rules/application-steps';
+import { getNextApplicationStatus } from '@berthbook/domain/rules/application-steps';
 import type { Application } from '@berthbook/domain/schemas/application';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ApplicationStatusBadge } from './ApplicationStatusBadge';
+import { OfferActions } from './OfferActions';
 
 export function ApplicationRow({ application }: { application: Application }): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +31,8 @@ export function ApplicationRow({ application }: { application: Application }): R
           {application.jobStatus === 'closed' && <Badge icon={Lock} tone="muted" label={t('jobs.closed')} />}
         </View>
       </Touchable>
-      {getNextApplicationStatus(application.status, 'withdraw') && (
+      <OfferActions application={application} />
+      {application.status !== 'offered' && getNextApplicationStatus(application.status, 'withdraw') && (
         <ActionButton variant="secondary" label={t('applications.withdraw')} action={withdrawAction} />
       )}
     </Card>

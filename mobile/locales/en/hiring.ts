@@ -69,6 +69,8 @@ export const hiring = {
       submitted: 'Submitted',
       viewed: 'Viewed',
       shortlisted: 'Shortlisted',
+      offered: 'Offered',
+      accepted: 'Accepted',
       rejected: 'Rejected',
       withdrawn: 'Withdrawn',
     },

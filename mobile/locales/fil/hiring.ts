@@ -70,6 +70,8 @@ export const hiring = {
       submitted: 'Naipasa',
       viewed: 'Nakita na',
       shortlisted: 'Shortlisted',
+      offered: 'May alok',
+      accepted: 'Tinanggap',
       rejected: 'Tinanggihan',
       withdrawn: 'Binawi',
     },

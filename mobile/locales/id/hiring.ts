@@ -70,6 +70,8 @@ export const hiring = {
       submitted: 'Terkirim',
       viewed: 'Dilihat',
       shortlisted: 'Kandidat',
+      offered: 'Ditawari',
+      accepted: 'Diterima',
       rejected: 'Ditolak',
       withdrawn: 'Ditarik',
     },

@@ -69,6 +69,8 @@ export const hiring = {
       submitted: 'Подано',
       viewed: 'Переглянуто',
       shortlisted: 'У шортлисті',
+      offered: 'Пропозиція',
+      accepted: 'Прийнято',
       rejected: 'Відхилено',
       withdrawn: 'Відкликано',
     },
