@@ -16,9 +16,17 @@ import { LaunchError } from './launch-error';
 import { startPortalServer } from './portal-server';
 import { formatStartupMessage } from './startup-message';
 
-async function startApiServer(settings: Settings, pushRelay: PushRelay): Promise<RunningServer> {
+async function startApiServer(
+  settings: Settings,
+  pushRelay: PushRelay,
+  isSeeding: () => boolean,
+): Promise<RunningServer> {
   await createDatabaseIfMissing(settings.DATABASE_URL);
-  const mailer = createAutomaticOperator(consoleMailer, async () => (await apiServer).services);
+  // The seed's confirmation mails would push the start-up message off the screen.
+  const mailbox: typeof consoleMailer = {
+    sendMail: async (mail) => (isSeeding() ? undefined : consoleMailer.sendMail(mail)),
+  };
+  const mailer = createAutomaticOperator(mailbox, async () => (await apiServer).services);
   const apiServer: Promise<RunningServer> = startServer(
     { ...settings, HOST: '127.0.0.1', PORT: 0 },
     {
@@ -42,10 +50,12 @@ export async function runDevServers(): Promise<void> {
   const cleanupStack: (() => unknown)[] = [];
   try {
     const pushRelay = createPushRelay();
-    const apiServer = await startApiServer(settings, pushRelay);
+    let isSeeding = true;
+    const apiServer = await startApiServer(settings, pushRelay, () => isSeeding);
     cleanupStack.push(apiServer.close);
     const shutdownSignal = waitForShutdownSignal();
     const companies = await seedDatabase(apiServer);
+    isSeeding = false;
 
     const portalServer = await startPortalServer();
     cleanupStack.push(portalServer.close);
