@@ -12,8 +12,8 @@ export function ApplicantFit({ checks }: { checks: FitCheck[] }): ReactElement {
   const gaps = listGaps(checks);
   const metChecks = checks.filter(({ isMet }) => isMet);
   return (
-    <section aria-label="Fit for this berth" className="border">
-      <div className="space-y-3 p-4">
+    <section aria-label="Fit for this berth">
+      <div className="space-y-3">
         <div className="flex items-center justify-between gap-4">
           <Text as="h3" variant="strong" className="font-bold">
             Fit for this berth
@@ -23,12 +23,12 @@ export function ApplicantFit({ checks }: { checks: FitCheck[] }): ReactElement {
         {gaps.length > 0 && <FitList checks={gaps} />}
       </div>
       {metChecks.length > 0 && (
-        <details className="group border-t">
-          <summary className="flex min-h-11 cursor-pointer items-center justify-between px-4 font-medium text-link hover:bg-inset/60 [&::-webkit-details-marker]:hidden">
+        <details className="group -mb-3">
+          <summary className="flex min-h-11 cursor-pointer items-center gap-1 font-medium text-link hover:underline [&::-webkit-details-marker]:hidden">
             {formatCount(metChecks.length, 'requirement')} met
             <ChevronDown size={18} className="group-open:rotate-180" />
           </summary>
-          <div className="px-4 pb-4 pt-1">
+          <div className="pb-3">
             <FitList checks={metChecks} />
           </div>
         </details>

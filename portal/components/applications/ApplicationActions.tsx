@@ -1,11 +1,15 @@
 import { ActionButton } from '@/components/ui/ActionButton';
 import type { ButtonProps } from '@/components/ui/Button';
-import { isStepAvailable, useApplicationDecision } from '@/hooks/applications/useApplications';
+import {
+  isStepAvailable,
+  useApplicationDecision,
+  type DecisionStep,
+} from '@/hooks/applications/useApplications';
 import { useActivateRequests } from '@/hooks/members/useJoinRequests';
 import type { CompanyApplication } from '@berthbook/domain/schemas/application';
 import { Send, Star, Undo2, UserCheck, X } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DECISION_TEXTS, type DecisionStep } from './decision-texts';
+import { DECISION_TEXTS } from './decision-texts';
 
 interface DecisionButtonProps extends Pick<ButtonProps, 'icon' | 'variant'> {
   step: DecisionStep;
@@ -17,7 +21,7 @@ function formatLabel(label: string, eligibleCount: number, totalCount: number): 
 }
 
 function DecisionButton({ step, applications, ...buttonProps }: DecisionButtonProps): ReactElement | null {
-  const decideApplications = useApplicationDecision(step);
+  const decideApplications = useApplicationDecision(step, DECISION_TEXTS[step]);
   const eligibleApplications = applications.filter((application) => isStepAvailable(application, step));
   if (eligibleApplications.length === 0) return null;
   return (

@@ -51,12 +51,14 @@ export function ApplicationFilters(): ReactElement {
           className="pointer-events-none absolute inset-y-0 right-3 my-auto text-muted"
         />
       </div>
-      <FilterButtons
-        label="Status"
-        options={[{ value: undefined, label: 'All' }, ...statusOptions]}
-        value={status}
-        onChange={(value) => updateFilter({ status: value })}
-      />
+      <div className="group-data-[split=true]/page:w-full group-data-[split=true]/page:[&_button]:basis-1/4">
+        <FilterButtons
+          label="Status"
+          options={[{ value: undefined, label: 'All' }, ...statusOptions]}
+          value={status}
+          onChange={(value) => updateFilter({ status: value })}
+        />
+      </div>
     </div>
   );
 }

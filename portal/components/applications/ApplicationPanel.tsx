@@ -61,11 +61,10 @@ function ApplicationDetail({ application }: { application: CompanyApplication })
         </Banner>
       )}
       {applicant ? (
-        <>
+        <SeafarerRecordView userId={applicant.userId}>
           <ApplicantFit checks={applicant.fit} />
-          <SeafarerRecordView userId={applicant.userId} />
           <ApplicationNotes applicationId={id} />
-        </>
+        </SeafarerRecordView>
       ) : (
         <NonMemberNotice membership={membership} />
       )}

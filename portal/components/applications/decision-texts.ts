@@ -1,17 +1,9 @@
+import type { DecisionStep, DecisionTexts } from '@/hooks/applications/useApplications';
 import type { DialogRequest } from '@/hooks/useFeedback';
 import { formatCount } from '@/lib/format';
 import { listGaps } from '@berthbook/domain/rules/job-fit';
-import type { ApplicationDecision, CompanyApplication } from '@berthbook/domain/schemas/application';
+import type { CompanyApplication } from '@berthbook/domain/schemas/application';
 import { formatApplicantNames } from './application-text';
-
-export type DecisionStep = Exclude<ApplicationDecision['step'], 'view'>;
-
-interface DecisionTexts {
-  label: string;
-  /** Completes a toast such as `2 applications …`. */
-  outcome: string;
-  getConfirmation?: (applications: CompanyApplication[]) => DialogRequest;
-}
 
 function getOfferConfirmation(applications: CompanyApplication[]): DialogRequest {
   const applicationsWithGaps = applications.filter(

@@ -1,7 +1,7 @@
 import { QueryGate } from '@/components/ui/QueryGate';
 import { useSeafarerRecord } from '@/hooks/members/useMembers';
 import { Tabs } from 'radix-ui';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { AssignmentsSection } from './AssignmentsSection';
 import { DocumentsSection } from './DocumentsSection';
 import { ProfileSection } from './ProfileSection';
@@ -15,7 +15,13 @@ const TABS = [
   { value: 'sea-time', label: 'Sea time', Section: SeaTimeSection },
 ];
 
-export function SeafarerRecordView({ userId }: { userId: string }): ReactElement {
+interface SeafarerRecordViewProps {
+  userId: string;
+  /** Shown between the header and the tabs. */
+  children?: ReactNode;
+}
+
+export function SeafarerRecordView({ userId, children }: SeafarerRecordViewProps): ReactElement {
   const query = useSeafarerRecord(userId);
   return (
     <QueryGate
@@ -25,6 +31,7 @@ export function SeafarerRecordView({ userId }: { userId: string }): ReactElement
       {(record) => (
         <Tabs.Root defaultValue="profile">
           <RecordHeader record={record} />
+          {children && <div className="space-y-5 border-b py-5">{children}</div>}
           <Tabs.List aria-label="Record" className="mb-5 flex flex-wrap border-b">
             {TABS.map(({ value, label }) => (
               <Tabs.Trigger

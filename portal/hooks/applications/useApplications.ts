@@ -1,6 +1,6 @@
-import { DECISION_TEXTS, type DecisionStep } from '@/components/applications/decision-texts';
 import { useAction, type Action } from '@/hooks/useAction';
 import { useBulkResultToast } from '@/hooks/useBulkResultToast';
+import type { DialogRequest } from '@/hooks/useFeedback';
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
 import { useSessionScope } from '@/lib/session-scope';
 import { getNextApplicationStatus } from '@berthbook/domain/rules/application-steps';
@@ -11,6 +11,15 @@ import type {
 } from '@berthbook/domain/schemas/application';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+
+export type DecisionStep = Exclude<ApplicationDecision['step'], 'view'>;
+
+export interface DecisionTexts {
+  label: string;
+  /** Completes a toast such as `2 applications …`. */
+  outcome: string;
+  getConfirmation?: (applications: CompanyApplication[]) => DialogRequest;
+}
 
 /** Staff decide only on applications whose record they can read. */
 export function isStepAvailable(
@@ -42,10 +51,12 @@ export function useOpenedApplication(id: string): UseQueryResult<CompanyApplicat
   return query;
 }
 
-export function useApplicationDecision(step: DecisionStep): Action<CompanyApplication[]> {
+export function useApplicationDecision(
+  step: DecisionStep,
+  { outcome, getConfirmation }: DecisionTexts,
+): Action<CompanyApplication[]> {
   const { api } = useSessionScope();
   const showResult = useBulkResultToast('application');
-  const { outcome, getConfirmation } = DECISION_TEXTS[step];
   return useAction({
     getConfirmation,
     sendRequest: async (applications) =>
