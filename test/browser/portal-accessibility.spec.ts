@@ -35,6 +35,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await createSeafarer(server, 'Waiting Sample', joinCode);
       const member = await createSeafarer(server, 'Member Sample', joinCode);
       await addCareer(member);
+      await member.updateProfile({ rank: 'Second Officer' });
       await activateRequest(portalPage, 'Member Sample');
       const { id, jobId, userId } = await member.applyToJob(await postJob(portalPage));
 
@@ -42,10 +43,15 @@ for (const colorScheme of ['light', 'dark'] as const) {
         '',
         '/requests',
         '/join-code',
+        '/invite-crew',
+        '/expiring',
+        '/due-off',
         '/staff',
         '/settings',
         `/jobs?jobId=${jobId}`,
         `/jobs/${jobId}/edit`,
+        `/jobs/${jobId}/crew`,
+        `/jobs/${jobId}/crew?userId=${userId}`,
         `/applications?applicationId=${id}`,
         `/members?userId=${userId}`,
       ]);
@@ -54,6 +60,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
         await expectNoAxeViolations(portalPage);
       }
       await getControl(portalPage, 'View scan of Passport').click();
+      await expectNoAxeViolations(portalPage);
+      await portalPage.goto('/company/members?documentType=Passport');
+      await getControl(portalPage, 'Availability').click();
       await expectNoAxeViolations(portalPage);
     });
 

@@ -80,3 +80,27 @@ test('Escape closes a panel and returns the focus to its row', async ({ portalPa
   await portalPage.keyboard.press('Escape');
   await expect(getControl(portalPage, 'Relief mate')).toBeFocused();
 });
+
+test('suggested requirements follow a change of rank', async ({ portalPage }) => {
+  await getControl(portalPage, 'Edit').click();
+  await portalPage.getByRole('combobox', { name: 'Rank' }).fill('Chief Engineer');
+  await getControl(portalPage, 'Save').click();
+  const documents = portalPage.getByRole('region', { name: 'Job' }).getByRole('listitem');
+  await expect(documents.filter({ hasText: 'CoC' })).toHaveText(['CoC Chief Engineer']);
+});
+
+test('edited requirements survive a change of rank', async ({ portalPage }) => {
+  await getControl(portalPage, 'Edit').click();
+  await fillFields(portalPage, { 'Months in rank': '30' });
+  await getControl(portalPage, 'Remove GMDSS General Operator').click();
+  await portalPage.getByRole('combobox', { name: 'Required documents' }).fill('Company induction');
+  await portalPage.keyboard.press('Enter');
+  const rankField = portalPage.getByRole('combobox', { name: 'Rank' });
+  await rankField.clear();
+  await rankField.pressSequentially('Master');
+
+  await expect(getControl(portalPage, 'Remove CoC Master')).toBeVisible();
+  await expect(getControl(portalPage, 'Remove Company induction')).toBeVisible();
+  await expect(getControl(portalPage, 'Remove GMDSS General Operator')).toBeHidden();
+  await expect(getField(portalPage, 'Months in rank')).toHaveValue('30');
+});

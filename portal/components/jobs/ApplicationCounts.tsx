@@ -35,7 +35,7 @@ export function ApplicationCountsByStatus({ job }: { job: CompanyJob }): ReactEl
           key={status}
           to="/applications"
           search={{ jobId: job.id, status }}
-          className="flex-1 bg-card p-3 -outline-offset-2 hover:bg-inset"
+          className="flex-1 basis-1/5 bg-card p-3 -outline-offset-2 hover:bg-inset"
         >
           <Text variant="title">{formatNumber(job.applicationCounts[status])}</Text>
           <p className="text-xs font-medium text-link">{APPLICATION_BADGES[status].label}</p>

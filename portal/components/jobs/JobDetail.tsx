@@ -9,7 +9,9 @@ import { Archive, Check } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { ApplicationCountsByStatus } from './ApplicationCounts';
 import { AudienceBadge } from './AudienceBadge';
+import { FindCrewButton } from './FindCrewButton';
 import { formatDuration, formatPay } from './job-text';
+import { RequirementsSection } from './RequirementsSection';
 
 const STATUS_BADGES: Record<CompanyJob['status'], BadgeProps> = {
   open: { label: 'Open', icon: Check, tone: 'success' },
@@ -33,6 +35,7 @@ export function JobDetail({ job }: { job: CompanyJob }): ReactElement {
             Posted {formatTimestamp(job.postedAt)}
           </Text>
         </div>
+        {job.status === 'open' && <FindCrewButton jobId={job.id} className="mt-5 w-full" />}
       </div>
       <ApplicationCountsByStatus job={job} />
       <FactList
@@ -45,6 +48,7 @@ export function JobDetail({ job }: { job: CompanyJob }): ReactElement {
           'Monthly pay': formatPay(job),
         }}
       />
+      <RequirementsSection requirements={job.requirements} />
       {job.description && (
         <PanelSection title="Description">
           <p dir="auto" className="whitespace-pre-line leading-6">

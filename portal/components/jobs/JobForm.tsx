@@ -1,4 +1,5 @@
 import { CatalogueField } from '@/components/form/CatalogueField';
+import { CatalogueListField } from '@/components/form/CatalogueListField';
 import { CheckboxField } from '@/components/form/CheckboxField';
 import { DateField } from '@/components/form/DateField';
 import { Form } from '@/components/form/Form';
@@ -7,6 +8,7 @@ import { ButtonLink } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useJobForm, type JobFormOptions } from '@/hooks/jobs/useJobForm';
 import { COUNTRIES } from '@berthbook/domain/catalogues/countries';
+import { DOCUMENT_TYPES } from '@berthbook/domain/catalogues/document-types';
 import { RANKS } from '@berthbook/domain/catalogues/ranks';
 import { VESSEL_TYPES } from '@berthbook/domain/catalogues/vessel-types';
 import type { ReactElement } from 'react';
@@ -28,7 +30,7 @@ export function JobForm({ editedJob, sourceJob }: JobFormOptions): ReactElement 
         />
       }
     >
-      <div className="grid gap-4 lg:grid-cols-[3fr_2fr]">
+      <div className="grid gap-4 lg:grid-cols-2">
         <Card title="The berth">
           <TextField
             control={control}
@@ -47,14 +49,6 @@ export function JobForm({ editedJob, sourceJob }: JobFormOptions): ReactElement 
             <TextField control={control} name="vesselName" label="Vessel name" />
             <CatalogueField control={control} name="flag" label="Flag" catalogue={COUNTRIES} />
           </div>
-        </Card>
-        <Card title="About the job">
-          <TextAreaField
-            control={control}
-            name="description"
-            label="Description"
-            hint="Trading area, tickets and experience needed, rotation."
-          />
         </Card>
         <Card title="The contract">
           <div className="grid gap-4 sm:grid-cols-2">
@@ -76,6 +70,38 @@ export function JobForm({ editedJob, sourceJob }: JobFormOptions): ReactElement 
               <TextField control={control} name="payCurrency" label="Currency" className="uppercase" />
             </div>
           </div>
+        </Card>
+        <Card title="Requirements" className="lg:col-start-2 lg:row-span-2 lg:row-start-1">
+          <p className="text-muted">Suggested from the rank and vessel type. Your own changes are kept.</p>
+          <div className="grid gap-4 sm:grid-cols-2">
+            <TextField
+              control={control}
+              name="requirements.monthsInRank"
+              label="Months in rank"
+              inputMode="numeric"
+            />
+            <TextField
+              control={control}
+              name="requirements.monthsOnVesselType"
+              label="Months on vessel type"
+              inputMode="numeric"
+            />
+          </div>
+          <CatalogueListField
+            control={control}
+            name="requirements.documents"
+            label="Required documents"
+            hint="Each must be valid for the whole contract, and a passport for six months more."
+            catalogue={DOCUMENT_TYPES}
+          />
+        </Card>
+        <Card title="About the job">
+          <TextAreaField
+            control={control}
+            name="description"
+            label="Description"
+            hint="Trading area, rotation, life on board."
+          />
         </Card>
         <Card title="Who sees it">
           <CheckboxField

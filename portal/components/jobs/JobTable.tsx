@@ -12,6 +12,7 @@ import { Archive, Briefcase } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { ApplicationTotal, countApplications } from './ApplicationCounts';
 import { AudienceBadge } from './AudienceBadge';
+import { FindCrewButton } from './FindCrewButton';
 import { describeBerth, formatDuration, formatPay } from './job-text';
 
 const STATUS_OPTIONS = [
@@ -37,14 +38,12 @@ const COLUMNS: TableColumn<CompanyJob>[] = [
     header: 'Joining',
     isSecondary: true,
     getSortValue: ({ joiningDate }) => joiningDate,
-    renderCell: ({ joiningDate }) => joiningDate && formatDate(joiningDate),
-  },
-  {
-    id: 'duration',
-    header: 'Duration',
-    isSecondary: true,
-    getSortValue: ({ durationMonths }) => durationMonths,
-    renderCell: formatDuration,
+    renderCell: (job) => (
+      <div className="whitespace-nowrap">
+        {job.joiningDate ? formatDate(job.joiningDate) : <span className="text-muted">No date</span>}
+        <div className="mt-0.5 text-xs text-muted">{formatDuration(job)}</div>
+      </div>
+    ),
   },
   {
     id: 'pay',
@@ -64,6 +63,17 @@ const COLUMNS: TableColumn<CompanyJob>[] = [
     header: 'Applications',
     getSortValue: countApplications,
     renderCell: (job) => <ApplicationTotal job={job} />,
+  },
+];
+
+const OPEN_JOB_COLUMNS: TableColumn<CompanyJob>[] = [
+  ...COLUMNS,
+  {
+    id: 'action',
+    header: 'Action',
+    isSecondary: true,
+    isRightAligned: true,
+    renderCell: ({ id }) => <FindCrewButton jobId={id} isCompact variant="secondary" className="relative" />,
   },
 ];
 
@@ -99,7 +109,7 @@ export function JobTable(): ReactElement {
       <PagedTable
         label="Jobs"
         list={list}
-        columns={COLUMNS}
+        columns={status === 'open' ? OPEN_JOB_COLUMNS : COLUMNS}
         getRowId={({ id }) => id}
         openRowId={jobId}
         emptyState={<NoJobs status={status} />}

@@ -1,4 +1,5 @@
 import { formatCount, formatNumber, joinDetails } from '@/lib/format';
+import { formatDate } from '@berthbook/domain/dates/date-text';
 import type { CompanyJob } from '@berthbook/domain/schemas/job';
 
 export function describeBerth({ rank, vesselType, vesselName }: CompanyJob): string {
@@ -11,4 +12,22 @@ export function formatPay({ monthlyPay, payCurrency }: CompanyJob): string | nul
 
 export function formatDuration({ durationMonths }: CompanyJob): string | null {
   return durationMonths === null ? null : formatCount(durationMonths, 'month');
+}
+
+export function describeRequirements({ requirements, vesselType }: CompanyJob): string {
+  const { documents, monthsInRank, monthsOnVesselType } = requirements;
+  return joinDetails(
+    `Needs ${formatCount(documents.length, 'document')}`,
+    monthsInRank ? `${formatCount(monthsInRank, 'month')} in rank` : null,
+    monthsOnVesselType ? `${formatCount(monthsOnVesselType, 'month')} on ${vesselType}` : null,
+  );
+}
+
+export function formatInvitation(job: CompanyJob): string {
+  const terms = [
+    `${job.rank} (${job.vesselName ?? job.vesselType})`,
+    job.joiningDate && `joining on ${formatDate(job.joiningDate)}`,
+    job.durationMonths && `for ${formatDuration(job)}`,
+  ];
+  return `We have a berth as ${terms.filter(Boolean).join(', ')}. If you are interested, please open the job and apply.`;
 }
