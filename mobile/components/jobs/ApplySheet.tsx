@@ -39,8 +39,10 @@ export function ApplySheet({ job, onClose }: { job: Job; onClose: () => void }):
         <IconLine icon={FileBadge} text={t('applications.sharedDocuments', { count: documentCount })} />
         <IconLine icon={Ship} text={t('applications.sharedAssignments', { count: assignmentCount })} />
       </View>
-      {checks && <FitBadge checks={checks} />}
+
       <ActionButton className="min-h-14" label={t('applications.send')} action={useApplyToJob(job.id)} />
+      {/* After the button, so that a long list cannot push it off a small screen. */}
+      {checks && <FitBadge checks={checks} />}
       {checks && <FitList checks={listGaps(checks)} onNavigate={onClose} />}
       <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
     </Sheet>
