@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { emailField } from '../schemas/auth';
 
 export interface AddressEntry {
@@ -48,7 +49,7 @@ function hasExtraColumns(rows: string[][]): boolean {
 function parseEmail(text: string): string | null {
   const address = text.trim().replace(SURROUNDING_PUNCTUATION_PATTERN, '').replace(MAILTO_PATTERN, '$1');
   // Validation errors are costly to build, and a paste can hold thousands of words.
-  return address.includes('@') ? (emailField.safeParse(address).data ?? null) : null;
+  return z.regexes.email.test(address) ? (emailField.safeParse(address).data ?? null) : null;
 }
 
 /** Returns each address in `cell`, or the whole cell when it holds no valid one. */
