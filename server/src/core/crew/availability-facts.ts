@@ -41,9 +41,14 @@ export async function readAvailabilityFacts(
         joiningDate: jobs.joiningDate,
         durationMonths: jobs.durationMonths,
         appliedOn: sql<IsoDate>`(${applications.profileSnapshotAt} at time zone 'UTC')::date`,
+        hasAssignment: sql<boolean>`${assignments.id} is not null`,
       })
       .from(applications)
       .innerJoin(jobs, eq(jobs.id, applications.jobId))
+      .leftJoin(
+        assignments,
+        and(eq(assignments.id, applications.id), eq(assignments.userId, applications.userId)),
+      )
       .where(
         and(
           isAmong(applications.userId, userIds),

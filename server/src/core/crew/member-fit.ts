@@ -1,4 +1,3 @@
-import { listCreditedVesselTypeKeys } from '@berthbook/domain/catalogues/vessel-types';
 import type { IsoDate } from '@berthbook/domain/dates/iso-date';
 import { listCoverageOptions } from '@berthbook/domain/rules/document-coverage';
 import { createFitChecker, type FitFacts, type FitJob } from '@berthbook/domain/rules/job-fit';
@@ -8,7 +7,7 @@ import { and, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../db/database';
 import { currentDocuments, memberships, serviceSpans } from '../../db/schema';
 import { canReadRecord } from '../access';
-import { toRankKey, truncateKey } from '../records/profile-keys';
+import { toRankKey, toVesselTypeKeys, truncateKey } from '../records/profile-keys';
 import { createEmptyAvailability, readAvailabilityFacts } from './availability-facts';
 import { isAmong, sumServedDays } from './search-sql';
 
@@ -28,7 +27,7 @@ function prepareJob(job: FitJob & { id: string }, today: IsoDate): PreparedJob {
   return {
     id: job.id,
     rankKey: toRankKey(job.rank),
-    vesselTypeKeys: listCreditedVesselTypeKeys(job.vesselType),
+    vesselTypeKeys: toVesselTypeKeys(job.vesselType),
     documentTypeKeys: job.requirements.documents.flatMap(listCoverageOptions).flat().map(truncateKey),
     checkFit: createFitChecker(job, today),
   };

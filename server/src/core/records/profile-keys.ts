@@ -1,5 +1,6 @@
 import { COUNTRIES } from '@berthbook/domain/catalogues/countries';
 import { RANKS } from '@berthbook/domain/catalogues/ranks';
+import { listCreditedVesselTypeKeys } from '@berthbook/domain/catalogues/vessel-types';
 import { LIMITS } from '@berthbook/domain/limits';
 import { toSearchKey } from '@berthbook/domain/text';
 import type { profiles } from '../../db/schema';
@@ -18,6 +19,10 @@ export function toRankKey(rank: string): string {
 
 export function toNationalityKey(nationality: string): string {
   return truncateKey(COUNTRIES.resolveKey(nationality));
+}
+
+export function toVesselTypeKeys(vesselType: string): string[] {
+  return listCreditedVesselTypeKeys(vesselType).map(truncateKey);
 }
 
 /** Store the result with every write of these fields. */

@@ -1,5 +1,4 @@
 import { DOCUMENT_TYPES } from '@berthbook/domain/catalogues/document-types';
-import { listCreditedVesselTypeKeys } from '@berthbook/domain/catalogues/vessel-types';
 import { shiftByDays, toIsoDate, type IsoDate } from '@berthbook/domain/dates/iso-date';
 import { findCurrentShip, type ShipAssignment } from '@berthbook/domain/rules/current-ship';
 import { partitionByArchived, type ArchivableDocument } from '@berthbook/domain/rules/document-archive';
@@ -10,7 +9,7 @@ import { toSearchKey } from '@berthbook/domain/text';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database';
 import { assignments, currentDocuments, documents, serviceSpans, shipStays } from '../../db/schema';
-import { toRankKey, truncateKey } from './profile-keys';
+import { toRankKey, toVesselTypeKeys, truncateKey } from './profile-keys';
 
 interface ServiceRows {
   spanRows: (typeof serviceSpans.$inferSelect)[];
@@ -31,7 +30,7 @@ export function buildServiceRows(
     rows.spanRows.push({
       ...span,
       rankKey: toRankKey(assignment.rank),
-      vesselTypeKeys: listCreditedVesselTypeKeys(assignment.vesselType),
+      vesselTypeKeys: toVesselTypeKeys(assignment.vesselType),
     });
 
     const ship = end >= yesterday && findCurrentShip(records, start);

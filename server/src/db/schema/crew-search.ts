@@ -17,7 +17,17 @@ const spanColumns = {
 export const serviceSpans = pgTable(
   'service_spans',
   { ...spanColumns, rankKey: text().notNull(), vesselTypeKeys: text().array().notNull() },
-  (table) => [primaryKey({ columns: [table.userId, table.startDate] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.startDate] }),
+    // Holds every column, so that a sum reads only the index.
+    index('service_spans_covering_index').on(
+      table.userId,
+      table.rankKey,
+      table.vesselTypeKeys,
+      table.startDate,
+      table.endDate,
+    ),
+  ],
 );
 
 /** The current ship on the days of each service span that had not ended when it was written. */

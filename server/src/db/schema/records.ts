@@ -42,7 +42,12 @@ export const profiles = pgTable(
     searchText: text().notNull().default(''),
     updatedAt: isoTimestamp().notNull().default(NOW),
   },
-  (table) => [uniqueIndex().on(table.photoFileId), index().on(table.nameKey), index().on(table.rankKey)],
+  (table) => [
+    uniqueIndex().on(table.photoFileId),
+    index().on(table.nameKey),
+    index().on(table.rankKey),
+    index().on(table.nationalityKey),
+  ],
 );
 
 const ownedRecordColumns = {

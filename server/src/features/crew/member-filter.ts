@@ -1,4 +1,3 @@
-import { listCreditedVesselTypeKeys } from '@berthbook/domain/catalogues/vessel-types';
 import type { IsoDate } from '@berthbook/domain/dates/iso-date';
 import { getContractPeriod, listAvailabilityGaps } from '@berthbook/domain/rules/availability';
 import { listCoverageOptions } from '@berthbook/domain/rules/document-coverage';
@@ -9,9 +8,16 @@ import { and, arrayOverlaps, eq, gte, isNotNull, isNull, like, not, or, sql, typ
 import { canReadRecord } from '../../core/access';
 import { readAvailabilityFacts } from '../../core/crew/availability-facts';
 import { isAmong, sumServedDays } from '../../core/crew/search-sql';
-import { toNationalityKey, toRankKey, truncateKey } from '../../core/records/profile-keys';
+import { toNationalityKey, toRankKey, toVesselTypeKeys, truncateKey } from '../../core/records/profile-keys';
 import { currentDocuments, memberships, profiles, serviceSpans, shipStays, users } from '../../db/schema';
 import { matchesVessel, type CrewScope } from './member-rows';
+
+export interface MemberFilter {
+  /** On the tables that `selectMembers` joins. */
+  rowCondition: SQL | undefined;
+  /** Runs subqueries for each member. Refers only to `profiles.userId` and `profiles.rankKey`. */
+  recordCondition: SQL | undefined;
+}
 
 const PRESENCE_CONDITIONS = { onBoard: isNotNull(shipStays.userId), ashore: isNull(shipStays.userId) };
 
@@ -67,8 +73,8 @@ async function buildAvailabilityCondition(
   return not(isAmong(profiles.userId, unavailableUserIds));
 }
 
-/** The condition for `selectMembers`. A blank filter matches every member. */
-export async function buildMemberFilter(scope: CrewScope, query: CrewQuery): Promise<SQL | undefined> {
+/** A blank filter matches every member. */
+export async function buildMemberFilter(scope: CrewScope, query: CrewQuery): Promise<MemberFilter> {
   const { today } = scope;
   const { search, rank, nationality, presence, availableBy, documentType, monthsInRank, vesselType } = query;
   const profileCondition = and(
@@ -76,16 +82,18 @@ export async function buildMemberFilter(scope: CrewScope, query: CrewQuery): Pro
     nationality ? eq(profiles.nationalityKey, toNationalityKey(nationality)) : undefined,
   );
 
-  const conditions = [profileCondition, matchesVessel(query.vesselName)];
-  if (search) conditions.push(matchesSearch(search));
-  if (presence) conditions.push(PRESENCE_CONDITIONS[presence]);
-  if (availableBy) conditions.push(await buildAvailabilityCondition(scope, profileCondition, availableBy));
-  if (documentType) conditions.push(holdsDocument(documentType, query.documentValidUntil ?? today));
+  const rowConditions = [profileCondition, matchesVessel(query.vesselName)];
+  if (search) rowConditions.push(matchesSearch(search));
+  if (presence) rowConditions.push(PRESENCE_CONDITIONS[presence]);
+  if (availableBy) rowConditions.push(await buildAvailabilityCondition(scope, profileCondition, availableBy));
+
+  const recordConditions: (SQL | undefined)[] = [];
+  if (documentType) recordConditions.push(holdsDocument(documentType, query.documentValidUntil ?? today));
   if (monthsInRank)
-    conditions.push(hasServed(eq(serviceSpans.rankKey, profiles.rankKey), monthsInRank, today));
+    recordConditions.push(hasServed(eq(serviceSpans.rankKey, profiles.rankKey), monthsInRank, today));
   if (vesselType) {
-    const isCredited = arrayOverlaps(serviceSpans.vesselTypeKeys, listCreditedVesselTypeKeys(vesselType));
-    conditions.push(hasServed(isCredited, query.monthsOnVesselType ?? 0, today));
+    const isCredited = arrayOverlaps(serviceSpans.vesselTypeKeys, toVesselTypeKeys(vesselType));
+    recordConditions.push(hasServed(isCredited, query.monthsOnVesselType ?? 0, today));
   }
-  return and(...conditions);
+  return { rowCondition: and(...rowConditions), recordCondition: and(...recordConditions) };
 }

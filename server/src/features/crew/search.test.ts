@@ -118,12 +118,13 @@ describe('a crew of more than one page', async () => {
   });
 
   test.each([
-    ['candidates', candidatesPath],
-    ['expiring board', '/boards/expiring'],
-    ['due-off board', '/boards/due-off'],
+    ['candidates', `${candidatesPath}?`],
+    ['filtered list', '/seafarers?documentType=Passport&sort=joinedAt&order=desc'],
+    ['expiring board', '/boards/expiring?days=30'],
+    ['due-off board', '/boards/due-off?vesselName=MV Example'],
   ])('appears once in the pages of the %s', async (_description, path) => {
     const { items, nextCursor } = (await admin.get(`/api/company${path}`)).body;
-    const allItems = [...items, ...(await listItems(admin, `${path}?cursor=${nextCursor}`))];
+    const allItems = [...items, ...(await listItems(admin, `${path}&cursor=${nextCursor}`))];
     expect(allItems.map(({ userId }) => userId).sort()).toEqual(members.map(({ user }) => user.id).sort());
   });
 

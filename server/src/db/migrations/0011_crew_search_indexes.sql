@@ -1,0 +1,2 @@
+CREATE INDEX "service_spans_covering_index" ON "service_spans" USING btree ("user_id","rank_key","vessel_type_keys","start_date","end_date");--> statement-breakpoint
+CREATE INDEX "profiles_nationality_key_index" ON "profiles" USING btree ("nationality_key");
