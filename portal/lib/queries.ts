@@ -7,7 +7,15 @@ import type {
   StaffMember,
   StaffSession,
 } from '@berthbook/domain/schemas/company';
-import type { CrewMember, CrewQuery, SeafarerRecord } from '@berthbook/domain/schemas/crew';
+import type {
+  Candidate,
+  CrewMember,
+  CrewQuery,
+  DueOffQuery,
+  ExpiringDocument,
+  ExpiringQuery,
+  SeafarerRecord,
+} from '@berthbook/domain/schemas/crew';
 import type { ListPage } from '@berthbook/domain/schemas/http';
 import type { CompanyJob, CompanyJobQuery } from '@berthbook/domain/schemas/job';
 import type { CompanyMembership } from '@berthbook/domain/schemas/membership';
@@ -35,6 +43,10 @@ export interface Queries {
   staff: ListDefinition<StaffMember>;
   staffInvitations: ListDefinition<StaffInvitation>;
   unacknowledgedMessages: ListDefinition<UnacknowledgedMessage>;
+  vesselNames: ListDefinition<string>;
+  listCandidates: (jobId: string) => ListDefinition<Candidate>;
+  listExpiringDocuments: (query: ExpiringQuery) => ListDefinition<ExpiringDocument>;
+  listDueOff: (query: DueOffQuery) => ListDefinition<CrewMember>;
   listMembers: (query: CrewQuery) => ListDefinition<CrewMember>;
   listJobs: (query: CompanyJobQuery) => ListDefinition<CompanyJob>;
   listApplications: (query: ApplicationQuery) => ListDefinition<CompanyApplication>;
@@ -76,6 +88,19 @@ export function createQueries(api: CompanyApi): Queries {
       queryKey: ['unacknowledgedMessages'],
       fetchPage: api.listUnacknowledgedMessages,
     },
+    vesselNames: { queryKey: ['vesselNames'], fetchPage: api.listVessels },
+    listCandidates: (jobId) => ({
+      queryKey: ['candidates', jobId],
+      fetchPage: (cursor) => api.listCandidates(jobId, cursor),
+    }),
+    listExpiringDocuments: (query) => ({
+      queryKey: ['expiringDocuments', query],
+      fetchPage: (cursor) => api.listExpiringDocuments({ ...query, cursor }),
+    }),
+    listDueOff: (query) => ({
+      queryKey: ['dueOff', query],
+      fetchPage: (cursor) => api.listDueOff({ ...query, cursor }),
+    }),
     listMembers: (query) => ({
       queryKey: ['members', query],
       fetchPage: (cursor) => api.listSeafarers({ ...query, cursor }),

@@ -1,17 +1,14 @@
-import { ApprovalGate } from '@/components/company/ApprovalGate';
-import { MemberPanel } from '@/components/members/MemberPanel';
+import { ExportMembersButton } from '@/components/members/ExportMembersButton';
+import { MemberFilters } from '@/components/members/MemberFilters';
+import { MemberListPage } from '@/components/members/MemberListPage';
 import { MemberTable } from '@/components/members/MemberTable';
-import { Page } from '@/components/navigation/Page';
-import { useSearch } from '@tanstack/react-router';
 import type { ReactElement } from 'react';
 
 export default function MembersRoute(): ReactElement {
-  const { userId } = useSearch({ from: '/signed-in/members' });
   return (
-    <Page title="Members" panel={userId && <MemberPanel key={userId} userId={userId} />}>
-      <ApprovalGate>
-        <MemberTable />
-      </ApprovalGate>
-    </Page>
+    <MemberListPage title="Members" action={<ExportMembersButton />}>
+      <MemberFilters />
+      <MemberTable />
+    </MemberListPage>
   );
 }

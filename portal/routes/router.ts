@@ -2,6 +2,9 @@ import { NotFound, RouteFailure } from '@/components/navigation/RouteFallbacks';
 import { Skeleton } from '@/components/ui/Skeleton';
 import {
   applicationSearchSchema,
+  candidateSearchSchema,
+  dueOffSearchSchema,
+  expiringSearchSchema,
   inboxSearchSchema,
   invitationSearchSchema,
   jobSearchSchema,
@@ -91,6 +94,26 @@ const membersRoute = createRoute({
   component: lazyRouteComponent(() => import('./MembersRoute')),
 });
 
+const expiringRoute = createRoute({
+  getParentRoute: () => signedInRoute,
+  path: 'expiring',
+  validateSearch: expiringSearchSchema,
+  component: lazyRouteComponent(() => import('./ExpiringRoute')),
+});
+
+const dueOffRoute = createRoute({
+  getParentRoute: () => signedInRoute,
+  path: 'due-off',
+  validateSearch: dueOffSearchSchema,
+  component: lazyRouteComponent(() => import('./DueOffRoute')),
+});
+
+const inviteCrewRoute = createRoute({
+  getParentRoute: () => signedInRoute,
+  path: 'invite-crew',
+  component: lazyRouteComponent(() => import('./InviteCrewRoute')),
+});
+
 const jobsRoute = createRoute({
   getParentRoute: () => signedInRoute,
   path: 'jobs',
@@ -109,6 +132,13 @@ const editJobRoute = createRoute({
   getParentRoute: () => signedInRoute,
   path: 'jobs/$jobId/edit',
   component: lazyRouteComponent(() => import('./EditJobRoute')),
+});
+
+const findCrewRoute = createRoute({
+  getParentRoute: () => signedInRoute,
+  path: 'jobs/$jobId/crew',
+  validateSearch: candidateSearchSchema,
+  component: lazyRouteComponent(() => import('./FindCrewRoute')),
 });
 
 const applicationsRoute = createRoute({
@@ -147,9 +177,13 @@ const routeTree = rootRoute.addChildren([
     inboxRoute,
     joinRequestsRoute,
     membersRoute,
+    expiringRoute,
+    dueOffRoute,
+    inviteCrewRoute,
     jobsRoute,
     newJobRoute,
     editJobRoute,
+    findCrewRoute,
     applicationsRoute,
     joinCodeRoute,
     staffRoute,

@@ -9,7 +9,7 @@ export interface FieldProps<Values extends FieldValues, Output> {
   hint?: string;
 }
 
-interface ControlAttributes {
+export interface ControlAttributes {
   id: string;
   'aria-labelledby': string;
   'aria-describedby': string | undefined;

@@ -29,13 +29,13 @@ export function ApplicationTotal({ job }: { job: CompanyJob }): ReactElement {
 
 export function ApplicationCountsByStatus({ job }: { job: CompanyJob }): ReactElement {
   return (
-    <div className="flex flex-wrap gap-px border bg-hairline">
+    <div className="grid grid-cols-2 gap-px border bg-hairline sm:grid-cols-4">
       {APPLICATION_STATUSES.map((status) => (
         <Link
           key={status}
           to="/applications"
           search={{ jobId: job.id, status }}
-          className="flex-1 basis-1/5 bg-card p-3 -outline-offset-2 hover:bg-inset"
+          className="bg-card p-3 -outline-offset-2 last:col-span-2 hover:bg-inset"
         >
           <Text variant="title">{formatNumber(job.applicationCounts[status])}</Text>
           <p className="text-xs font-medium text-link">{APPLICATION_BADGES[status].label}</p>

@@ -16,8 +16,9 @@ export function formatDuration({ durationMonths }: CompanyJob): string | null {
 
 export function describeRequirements({ requirements, vesselType }: CompanyJob): string {
   const { documents, monthsInRank, monthsOnVesselType } = requirements;
+  const passportNote = documents.includes('Passport') ? ' (passport six months beyond)' : '';
   return joinDetails(
-    `Needs ${formatCount(documents.length, 'document')}`,
+    `Needs ${formatCount(documents.length, 'document')} valid to the contract’s end${passportNote}`,
     monthsInRank ? `${formatCount(monthsInRank, 'month')} in rank` : null,
     monthsOnVesselType ? `${formatCount(monthsOnVesselType, 'month')} on ${vesselType}` : null,
   );

@@ -7,11 +7,18 @@ import { useThreads } from '@/hooks/inbox/useThreads';
 import { useRemoveMember, useSeafarerRecord } from '@/hooks/members/useMembers';
 import { useNavigate } from '@tanstack/react-router';
 import { SquarePen, UserMinus } from 'lucide-react';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
-export function MemberPanel({ userId }: { userId: string }): ReactElement {
-  const navigate = useNavigate({ from: '/members' });
-  const closePanel = (): void => void navigate({ search: (search) => ({ ...search, userId: undefined }) });
+interface MemberPanelProps {
+  userId: string;
+  /** Shown above the record. */
+  children?: ReactNode;
+}
+
+export function MemberPanel({ userId, children }: MemberPanelProps): ReactElement {
+  const navigate = useNavigate();
+  const closePanel = (): void =>
+    void navigate({ to: '.', search: (search) => ({ ...search, userId: undefined }) });
   const { data: record } = useSeafarerRecord(userId);
   const removeMember = useRemoveMember(closePanel);
   const thread = useThreads({ userId }).data?.[0];
@@ -44,6 +51,7 @@ export function MemberPanel({ userId }: { userId: string }): ReactElement {
         )
       }
     >
+      {children}
       <SeafarerRecordView userId={userId} />
       {record && (
         <div className="border-t pt-5">

@@ -1,30 +1,23 @@
 import { MessageDialog, type MessageRequest } from '@/components/inbox/MessageDialog';
 import { PagedTable } from '@/components/table/PagedTable';
-import { RowLink, RowSummary } from '@/components/table/RowSummary';
 import type { TableColumn } from '@/components/table/table-model';
-import { Avatar } from '@/components/ui/Avatar';
 import { Button, ButtonLink } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SearchBox } from '@/components/ui/SearchBox';
+import { useMemberQuery } from '@/hooks/members/useMemberQuery';
 import { useMembers } from '@/hooks/members/useMembers';
 import { formatTimestamp } from '@/lib/format';
 import type { CrewMember } from '@berthbook/domain/schemas/crew';
-import { useNavigate, useSearch } from '@tanstack/react-router';
 import { SearchX, SquarePen, Users } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
+import { AVAILABILITY_COLUMN, VESSEL_COLUMN } from './member-columns';
+import { MemberSummary } from './MemberSummary';
 
 const COLUMNS: TableColumn<CrewMember>[] = [
   {
     id: 'name',
     header: 'Name',
     getSortValue: ({ fullName }) => fullName,
-    renderCell: ({ userId, fullName, email, photoUrl }) => (
-      <RowSummary avatar={<Avatar fullName={fullName} photoUrl={photoUrl} />} detail={email}>
-        <RowLink from="/members" to="." search={(search) => ({ ...search, userId })}>
-          {fullName}
-        </RowLink>
-      </RowSummary>
-    ),
+    renderCell: (member) => <MemberSummary member={member} detail={member.email} />,
   },
   { id: 'rank', header: 'Rank', getSortValue: ({ rank }) => rank, renderCell: ({ rank }) => rank },
   {
@@ -34,22 +27,25 @@ const COLUMNS: TableColumn<CrewMember>[] = [
     getSortValue: ({ nationality }) => nationality,
     renderCell: ({ nationality }) => nationality,
   },
+  VESSEL_COLUMN,
+  AVAILABILITY_COLUMN,
   {
     id: 'joinedAt',
     header: 'Joined',
     isSecondary: true,
     getSortValue: ({ joinedAt }) => joinedAt,
-    renderCell: ({ joinedAt }) => formatTimestamp(joinedAt),
+    renderCell: ({ joinedAt }) => <span className="whitespace-nowrap">{formatTimestamp(joinedAt)}</span>,
   },
 ];
 
 function NoMembers({ isFiltered }: { isFiltered: boolean }): ReactElement {
+  const { clearFilters } = useMemberQuery();
   return isFiltered ? (
     <EmptyState
       icon={SearchX}
       title="No member matches"
-      message="Check the spelling, or try part of the name."
-      action={<ButtonLink to="/members" variant="secondary" label="Clear search" />}
+      message="Check the spelling, or remove a filter."
+      action={<Button variant="secondary" label="Clear filters" onClick={clearFilters} />}
     />
   ) : (
     <EmptyState
@@ -62,24 +58,18 @@ function NoMembers({ isFiltered }: { isFiltered: boolean }): ReactElement {
 }
 
 export function MemberTable(): ReactElement {
-  const { userId, search, sort, order } = useSearch({ from: '/signed-in/members' });
-  const navigate = useNavigate({ from: '/members' });
-  const list = useMembers({ search, sort, order });
+  const { query, openUserId, isFiltered } = useMemberQuery();
+  const list = useMembers(query);
   const [messageRequest, setMessageRequest] = useState<MessageRequest | null>(null);
-
-  function setSearchText(text: string): void {
-    void navigate({ search: (previous) => ({ ...previous, search: text || undefined }), replace: true });
-  }
 
   return (
     <>
-      <SearchBox label="Search members" value={search ?? ''} onChange={setSearchText} />
       <PagedTable
         label="Members"
         list={list}
         columns={COLUMNS}
         getRowId={(member) => member.userId}
-        openRowId={userId}
+        openRowId={openUserId}
         isSortedByServer
         selection={{
           getRowLabel: ({ fullName }) => fullName,
@@ -92,7 +82,7 @@ export function MemberTable(): ReactElement {
             />
           ),
         }}
-        emptyState={<NoMembers isFiltered={Boolean(search) || list.isPlaceholderData} />}
+        emptyState={<NoMembers isFiltered={isFiltered || list.isPlaceholderData} />}
       />
       {messageRequest && <MessageDialog {...messageRequest} onClose={() => setMessageRequest(null)} />}
     </>

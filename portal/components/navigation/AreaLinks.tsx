@@ -4,11 +4,14 @@ import { Link, type LinkProps } from '@tanstack/react-router';
 import {
   Briefcase,
   ClipboardList,
+  FileClock,
   Inbox,
   LayoutDashboard,
+  MailPlus,
   QrCode,
   Settings,
   ShieldCheck,
+  Ship,
   UserPlus,
   Users,
   type LucideIcon,
@@ -39,6 +42,10 @@ function AreaLink({ to, label, icon: Icon, count = 0 }: AreaLinkProps): ReactEle
   );
 }
 
+function GroupDivider(): ReactElement {
+  return <hr className="mx-5 my-1.5 border-foreground/15 max-md:hidden" />;
+}
+
 export function AreaLinks(): ReactElement {
   const { data: overview } = useOverview();
   return (
@@ -52,9 +59,15 @@ export function AreaLinks(): ReactElement {
         icon={ClipboardList}
         count={overview?.newApplicationCount}
       />
-      <AreaLink to="/requests" label="Join requests" icon={UserPlus} count={overview?.joinRequestCount} />
+      <GroupDivider />
       <AreaLink to="/members" label="Members" icon={Users} />
+      <AreaLink to="/expiring" label="Expiring" icon={FileClock} />
+      <AreaLink to="/due-off" label="Due off" icon={Ship} />
+      <GroupDivider />
+      <AreaLink to="/requests" label="Join requests" icon={UserPlus} count={overview?.joinRequestCount} />
+      <AreaLink to="/invite-crew" label="Invite crew" icon={MailPlus} />
       <AreaLink to="/join-code" label="Join code" icon={QrCode} />
+      <GroupDivider />
       <AreaLink to="/staff" label="Staff" icon={ShieldCheck} />
       <AreaLink to="/settings" label="Settings" icon={Settings} />
     </nav>

@@ -3,6 +3,7 @@ import { useUnsavedChangesGuard } from '@/hooks/form/useUnsavedChangesGuard';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useSessionScope } from '@/lib/session-scope';
 import { hasErrorCode } from '@berthbook/client/api-error';
+import { suggestRequirements } from '@berthbook/domain/rules/job-fit';
 import {
   jobFieldsSchema,
   type CompanyJob,
@@ -11,6 +12,7 @@ import {
 } from '@berthbook/domain/schemas/job';
 import { useNavigate } from '@tanstack/react-router';
 import { useRef, useState } from 'react';
+import { useSuggestedRequirements } from './useSuggestedRequirements';
 
 const EMPTY_JOB: Required<JobFormValues> = {
   title: '',
@@ -25,6 +27,7 @@ const EMPTY_JOB: Required<JobFormValues> = {
   payCurrency: 'USD',
   description: '',
   isCommunity: false,
+  requirements: suggestRequirements('', ''),
 };
 
 export interface JobFormOptions {
@@ -45,6 +48,7 @@ export function useJobForm({
   const [jobId] = useState(() => editedJob?.id ?? crypto.randomUUID());
   const baseUpdatedAtRef = useRef(editedJob?.updatedAt);
   const { form, submission } = useSchemaForm(jobFieldsSchema, sourceJob ?? EMPTY_JOB, submitJob);
+  useSuggestedRequirements(form);
   useUnsavedChangesGuard(form.formState.isDirty);
 
   async function showSavedJob(job: CompanyJob): Promise<void> {
