@@ -1,4 +1,4 @@
-import { shiftByDays, toIsoDate } from '@berthbook/domain/dates/iso-date';
+import { toIsoDate } from '@berthbook/domain/dates/iso-date';
 import { candidateSchema } from '@berthbook/domain/schemas/crew';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
