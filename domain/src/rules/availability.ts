@@ -14,6 +14,8 @@ export interface ContractPeriod {
 export interface AcceptedBerth extends ContractTerms {
   title: string;
   appliedOn: IsoDate;
+  /** Whether the seafarer has created the assignment from this berth. */
+  hasAssignment: boolean;
 }
 
 export interface AvailabilityFacts {
@@ -54,9 +56,11 @@ function checkAssignment(assignment: ShipAssignment, contract: ContractPeriod, t
 }
 
 function checkAcceptedBerth(
-  { title, joiningDate, durationMonths, appliedOn }: AcceptedBerth,
+  { title, joiningDate, durationMonths, appliedOn, hasAssignment }: AcceptedBerth,
   contract: ContractPeriod,
 ): FitCheck[] {
+  // The assignment's dates supersede the job's, so an early sign-off makes the seafarer available.
+  if (hasAssignment) return [];
   const start = joiningDate ?? appliedOn;
   const end = shiftByMonths(start, durationMonths ?? MAX_MONTHS_ON_BOARD);
   return overlapsContract(start, end, contract) ? [{ reason: 'accepted', isMet: false, subject: title }] : [];

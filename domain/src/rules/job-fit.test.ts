@@ -122,8 +122,10 @@ describe('availability', () => {
     [{ joiningDate: '2027-02-01', durationMonths: 1 }, []],
     [NO_DATES, ['Already accepted for Relief']],
   ])('with another berth accepted on terms %j has the gaps %j', (terms, expectedGaps) => {
-    expect(describeGaps({ acceptedBerths: [{ title: 'Relief', appliedOn: TODAY, ...terms }] })).toEqual(
-      expectedGaps,
-    );
+    expect(
+      describeGaps({
+        acceptedBerths: [{ title: 'Relief', appliedOn: TODAY, hasAssignment: false, ...terms }],
+      }),
+    ).toEqual(expectedGaps);
   });
 });

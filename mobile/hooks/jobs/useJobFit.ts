@@ -25,7 +25,7 @@ export function useJobFit(job: Job): FitCheck[] | undefined {
         ({ status, jobId, jobTerms }) =>
           status === 'accepted' && jobId !== job.id && jobTerms.accountId === job.accountId,
       )
-      .map(toAcceptedBerth);
+      .map((application) => toAcceptedBerth(application, assignments));
     const facts = collectFitFacts(
       { availableFrom: profile.availableFrom, documents, assignments, acceptedBerths },
       job,

@@ -5,7 +5,7 @@ import { useToday } from '@/hooks/useToday';
 import { upsertCachedItem } from '@/lib/cache-updates';
 import { useSessionScope } from '@/lib/session-context';
 import { hasErrorCode } from '@berthbook/client/api-error';
-import { buildAssignmentFields } from '@berthbook/domain/rules/accepted-berth';
+import { buildAssignmentFields, isBerthRecorded } from '@berthbook/domain/rules/accepted-berth';
 import type { Application } from '@berthbook/domain/schemas/application';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,7 @@ export function useJoinShip(application: Application): Action | null {
   const { api, device, queryClient, queries } = useSessionScope();
   const { showToast } = useFeedback();
   const today = useToday();
-  const hasAssignment = useAssignments().data?.some(({ id }) => id === application.id);
+  const assignments = useAssignments().data ?? [];
 
   const action = useAction(async () => {
     const fields = buildAssignmentFields(application, today);
@@ -28,5 +28,5 @@ export function useJoinShip(application: Application): Action | null {
     upsertCachedItem(queryClient, queries.assignments, assignment);
     showToast(t('offers.assignmentAdded'));
   });
-  return hasAssignment ? null : action;
+  return isBerthRecorded(application, assignments, today) ? null : action;
 }

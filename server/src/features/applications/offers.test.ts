@@ -116,6 +116,36 @@ describe('accepting', () => {
   });
 });
 
+describe("an accepted berth's assignment", () => {
+  async function getFitAfterSignOff(signOff) {
+    const offer = await createOffer({ joiningDate: '2040-03-01', durationMonths: 6 });
+    await acceptOffer(offer);
+    const { status } = await member.post('/api/assignments', {
+      id: offer.id,
+      vesselName: 'MV Example',
+      vesselType: job.vesselType,
+      rank: job.rank,
+      company: 'Example Lines',
+      signOn: '2020-03-01',
+      signOff,
+    });
+    expect(status).toBe(201);
+    await admin.put(`/api/company/jobs/${job.id}`, {
+      joiningDate: '2040-06-01',
+      requirements: { documents: [] },
+    });
+    return (await getApplication(application)).applicant.fit;
+  }
+
+  test('makes the seafarer available after sign-off', async () => {
+    expect(await getFitAfterSignOff('2020-05-01')).toEqual([{ reason: 'available', isMet: true }]);
+  });
+
+  test('is the only availability gap while on board', async () => {
+    expect(await getFitAfterSignOff(null)).toMatchObject([{ reason: 'onBoardOpenEnded' }]);
+  });
+});
+
 describe('filling a job', () => {
   test('closes it and keeps only the accepted application', async () => {
     await applyToJob(await addMember(admin), job);
