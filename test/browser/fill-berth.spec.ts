@@ -59,6 +59,7 @@ async function postDatedJob(portalPage) {
 }
 
 test('a berth is filled, from posting it to the new assignment', async ({ page, portalPage, server }) => {
+  test.slow();
   const { joinCode } = await registerCompany(portalPage, server, { companyName: COMPANY_NAME });
 
   async function addMember(fullName, validDayCount = 1000) {

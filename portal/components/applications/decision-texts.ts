@@ -38,16 +38,22 @@ function getRejectConfirmation(applications: CompanyApplication[]): DialogReques
 }
 
 export const DECISION_TEXTS: Record<DecisionStep, DecisionTexts> = {
-  shortlist: { label: 'Shortlist', outcome: 'shortlisted' },
-  offer: { label: 'Offer', outcome: 'answered with an offer', getConfirmation: getOfferConfirmation },
+  shortlist: { label: 'Shortlist', noun: 'application', outcome: 'shortlisted' },
+  offer: { label: 'Offer', noun: 'offer', outcome: 'sent', getConfirmation: getOfferConfirmation },
   retract: {
     label: 'Retract offer',
-    outcome: 'back on the shortlist',
+    noun: 'offer',
+    outcome: 'retracted',
     getConfirmation: (applications) => ({
       title: `Retract the offer to ${formatApplicantNames(applications)}?`,
       message: 'They are told at once, and stay on the shortlist.',
       confirmLabel: 'Retract offer',
     }),
   },
-  reject: { label: 'Reject', outcome: 'rejected', getConfirmation: getRejectConfirmation },
+  reject: {
+    label: 'Reject',
+    noun: 'application',
+    outcome: 'rejected',
+    getConfirmation: getRejectConfirmation,
+  },
 };

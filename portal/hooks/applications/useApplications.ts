@@ -16,7 +16,8 @@ export type DecisionStep = Exclude<ApplicationDecision['step'], 'view'>;
 
 export interface DecisionTexts {
   label: string;
-  /** Completes a toast such as `2 applications …`. */
+  /** `noun` and `outcome` form a toast such as `2 offers sent`. */
+  noun: string;
   outcome: string;
   getConfirmation?: (applications: CompanyApplication[]) => DialogRequest;
 }
@@ -53,10 +54,10 @@ export function useOpenedApplication(id: string): UseQueryResult<CompanyApplicat
 
 export function useApplicationDecision(
   step: DecisionStep,
-  { outcome, getConfirmation }: DecisionTexts,
+  { noun, outcome, getConfirmation }: DecisionTexts,
 ): Action<CompanyApplication[]> {
   const { api } = useSessionScope();
-  const showResult = useBulkResultToast('application');
+  const showResult = useBulkResultToast(noun);
   return useAction({
     getConfirmation,
     sendRequest: async (applications) =>
