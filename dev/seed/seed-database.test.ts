@@ -1,4 +1,6 @@
 import { APPLICATION_STATUSES } from '@berthbook/domain/rules/application-steps';
+import { memberships, threads } from '@berthbook/server/db/schema/index';
+import { and, eq, isNull } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { setUpTestServer } from '../../server/test-support/test-server';
 import { seedDatabase } from './seed-database';
@@ -21,6 +23,18 @@ test('gives the main company members, requests, jobs and new applications', asyn
     newApplicationCount: 5,
     unreadThreadCount: 2,
   });
+});
+
+test('gives every active membership a thread, which notices and messages require', async () => {
+  const membershipsWithoutThread = await server.database
+    .select({ id: memberships.id })
+    .from(memberships)
+    .leftJoin(
+      threads,
+      and(eq(threads.userId, memberships.userId), eq(threads.accountId, memberships.accountId)),
+    )
+    .where(and(eq(memberships.status, 'active'), isNull(threads.id)));
+  expect(membershipsWithoutThread).toHaveLength(0);
 });
 
 test('seeds an application in each status', async () => {

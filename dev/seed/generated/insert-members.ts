@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { IsoDate } from '@berthbook/domain/dates/iso-date';
+import { shiftByDays, type IsoDate } from '@berthbook/domain/dates/iso-date';
 import { hashNewPassword } from '@berthbook/server/core/auth/passwords';
 import { buildProfileKeys } from '@berthbook/server/core/records/profile-keys';
 import { buildCurrentDocumentRows, buildServiceRows } from '@berthbook/server/core/records/search-rows';
@@ -11,6 +11,7 @@ import { TEST_PASSWORD } from '../test-logins';
 import type { GeneratedMember } from './generate-members';
 
 const BATCH_SIZE = 500;
+const THREAD_AGE_DAYS = 90;
 
 /** Sends `rows` as one JSON parameter, since Drizzle's insert binds each value. All rows must have the same keys. */
 async function insertRows<Target extends Table>(
@@ -55,6 +56,13 @@ async function insertBatch(
     { userId, status: 'active' as const, accountId, fullName, email },
     { userId, status: 'active' as const, accountId: schema.DEFAULT_ACCOUNT_ID, fullName: '', email: null },
   ]);
+  // Backdated, so that empty threads sort after the seeded conversations in the inbox.
+  const inboxMessageAt = new Date(shiftByDays(today, -THREAD_AGE_DAYS)).toISOString();
+  const threadRows = membershipRows.map((row) => ({
+    userId: row.userId,
+    accountId: row.accountId,
+    inboxMessageAt,
+  }));
   const documentRows = members.flatMap(({ userId, documents }) =>
     documents.map((document) => ({ ...document, userId, creationHash: '' })),
   );
@@ -70,6 +78,7 @@ async function insertBatch(
   await Promise.all([
     insertRows(database, schema.profiles, profileRows),
     insertRows(database, schema.memberships, membershipRows),
+    insertRows(database, schema.threads, threadRows),
     insertRows(database, schema.documents, documentRows),
     insertRows(database, schema.assignments, assignmentRows),
   ]);
