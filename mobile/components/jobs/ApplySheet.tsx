@@ -31,6 +31,7 @@ export function ApplySheet({ job, onClose }: { job: Job; onClose: () => void }):
 
   return (
     <Sheet title={t('applications.confirmTitle', { jobTitle: job.title })} onClose={onClose}>
+      {checks && <FitBadge checks={checks} />}
       <Text variant="detail">
         {t(isMember ? 'applications.sharedWithMember' : 'applications.sharedOnAdmission', { accountName })}
       </Text>
@@ -42,7 +43,6 @@ export function ApplySheet({ job, onClose }: { job: Job; onClose: () => void }):
 
       <ActionButton className="min-h-14" label={t('applications.send')} action={useApplyToJob(job.id)} />
       {/* After the button, so that a long list cannot push it off a small screen. */}
-      {checks && <FitBadge checks={checks} />}
       {checks && <FitList checks={listGaps(checks)} onNavigate={onClose} />}
       <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
     </Sheet>

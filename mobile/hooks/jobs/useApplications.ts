@@ -45,13 +45,13 @@ export function useApplyToJob(jobId: string): Action {
   });
 }
 
-export function useWithdrawApplication({ id, jobTitle }: Application): Action {
+export function useWithdrawApplication({ id, jobTitle, status }: Application): Action {
   const { t } = useTranslation();
   const { api } = useSessionScope();
   return useApplicationAction(() => api.withdrawApplication(id), {
-    title: t('applications.withdrawTitle'),
+    title: status === 'offered' ? jobTitle : t('applications.withdrawTitle'),
     message: t('applications.withdrawMessage', { jobTitle }),
-    confirmLabel: t('applications.withdraw'),
+    confirmLabel: t(status === 'offered' ? 'offers.decline' : 'applications.withdraw'),
     isDestructive: true,
   });
 }
