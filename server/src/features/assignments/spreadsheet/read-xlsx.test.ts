@@ -1,26 +1,8 @@
 import { ERROR_MESSAGES } from '@berthbook/domain/errors';
 import { LIMITS } from '@berthbook/domain/limits';
-import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { buildWorkbook } from '../../../../test-support/workbook';
 import { readSpreadsheet } from './read-spreadsheet';
-
-const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-
-function buildWorkbook(rowsXml, propertiesXml = '') {
-  return zipSync({
-    'xl/workbook.xml': strToU8(`<workbook xmlns:r="${RELATIONSHIPS}">${propertiesXml}
-      <sheets><sheet name="Service" sheetId="1" r:id="rId1"/></sheets></workbook>`),
-    'xl/_rels/workbook.xml.rels': strToU8(`<Relationships>
-      <Relationship Id="rId1" Type="${RELATIONSHIPS}/worksheet" Target="worksheets/sheet1.xml"/>
-      <Relationship Id="rId2" Type="${RELATIONSHIPS}/styles" Target="styles.xml"/></Relationships>`),
-    'xl/styles.xml': strToU8(
-      '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
-    ),
-    'xl/worksheets/sheet1.xml': strToU8(
-      `<worksheet xmlns:r="${RELATIONSHIPS}"><sheetData>${rowsXml}</sheetData></worksheet>`,
-    ),
-  });
-}
 
 const buildRowXml = (column, rowNumber, value = '1', attributes = '') =>
   `<row r="${rowNumber}"><c r="${column}${rowNumber}" ${attributes}><v>${value}</v></c></row>`;
@@ -43,6 +25,11 @@ test.each([
     buildWorkbook(`${buildRowXml('A', 1)}<row r="1048576"><c r="XFD1048576" s="1"/></row>`),
     '1',
   ],
+  [
+    'a sheet with many indented empty rows',
+    buildWorkbook(buildRowXml('A', 1) + '\n    <row r="2"/>'.repeat(100_000)),
+    '1',
+  ],
 ])('reads %s', async (_description, bytes, expected) => {
   expect(await readSpreadsheet(bytes)).toEqual([
     { name: 'Service', rows: [{ rowNumber: 1, cells: [expected] }] },
@@ -63,6 +50,16 @@ test('rejects a workbook over the unpacked size limit', async () => {
   await expect(readSpreadsheet(bytes)).rejects.toMatchObject({
     fields: { file: ERROR_MESSAGES.spreadsheet_too_large },
   });
+});
+
+test.each([
+  ['text node', ' '.repeat(300_000)],
+  ['comment', `<!--${'<a>'.repeat(100_000)}-->`],
+  ['CDATA section', `<![CDATA[${'<a>'.repeat(100_000)}]]>`],
+  ['attribute', `<a b="${'<a>'.repeat(100_000)}"/>`],
+])('rejects an oversized %s', async (_description, tokenXml) => {
+  const bytes = buildWorkbook(buildRowXml('A', 1) + tokenXml);
+  await expect(readSpreadsheet(bytes)).rejects.toMatchObject({ code: 'file_corrupt' });
 });
 
 test('rejects a truncated workbook', async () => {

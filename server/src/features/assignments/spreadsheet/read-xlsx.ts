@@ -7,13 +7,18 @@ import { createSpreadsheetError, MAX_SHEET_ROWS, type Sheet } from './sheet';
 // Deflate expands about 1,000 times at most, so one chunk overshoots the size limit by about 4 MiB.
 const ZIP_CHUNK_BYTES = 4096;
 const MAX_WORKBOOK_CELLS = 2_000_000;
+/** Excel's longest cell has 32,767 characters, and escaping one takes up to 8. */
+const MAX_XML_TOKEN_LENGTH = 256 * 1024;
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
-const WORKBOOK_PART_PATTERN = /^(?!xl\/externalLinks\/).*\.(xml|rels)$/;
-const EMPTY_CELL_PATTERN = /<(\w+:)?c\s[^<>]*(\/>|><\/(\w+:)?c>)/g;
-const EMPTY_ROW_PATTERN = /<(\w+:)?row\s[^<>]*(\/>|>\s*<\/(\w+:)?row>)/g;
+const WORKBOOK_PART_PATTERN = /^(?!xl\/externalLinks\/|customXml\/).*\.(xml|rels)$/;
+const EMPTY_CELL_PATTERN = /<(\w+:)?c\s[^<>]*(\/>|><\/(\w+:)?c>)\s*/g;
+const EMPTY_ROW_PATTERN = /<(\w+:)?row\s[^<>]*(\/>|>\s*<\/(\w+:)?row>)\s*/g;
 const ERROR_CELL_PATTERN = /(<(?:\w+:)?c\s[^<>]*\bt=)"e"/g;
 const ADDRESS_PATTERN = /\sr\s*=\s*["']([A-Z]*)([^"']*)/g;
+/** A comment, CDATA section, processing instruction, tag or text node. An unclosed one runs to the end. */
+const XML_TOKEN_PATTERN =
+  /<!--.*?(?:-->|$)|<!\[CDATA\[.*?(?:\]\]>|$)|<\?.*?(?:\?>|$)|<(?:[^>"']+|"[^"]*"?|'[^']*'?)*>?|[^<]+/gs;
 
 /** Counts the bytes as they inflate, because the sizes that an archive declares can be false. */
 function unpackParts(bytes: Uint8Array): Map<string, Uint8Array[]> {
@@ -67,6 +72,16 @@ function measureSheet(xml: string): { rowCount: number; columnCount: number } {
   return { rowCount, columnCount };
 }
 
+/**
+ * The library rescans an unfinished token with each chunk, and halves its chunk size after a slow scan. A token of
+ * several megabytes drives that size to zero, so the parse never ends.
+ */
+function rejectOversizedTokens(xml: string): void {
+  for (const [token] of xml.matchAll(XML_TOKEN_PATTERN)) {
+    if (token.length > MAX_XML_TOKEN_LENGTH) throw new ApiError('file_corrupt');
+  }
+}
+
 /** The library has no limits and allocates every cell up to the farthest one, so it gets a checked copy. */
 function repackWithinLimits(bytes: Uint8Array): Buffer {
   const parts: Record<string, Uint8Array> = {};
@@ -81,6 +96,7 @@ function repackWithinLimits(bytes: Uint8Array): Buffer {
         throw createSpreadsheetError('spreadsheet_row_limit');
       }
     }
+    rejectOversizedTokens(xml);
     // The library misses LibreOffice's spelling of this flag, which would shift every date by four years.
     parts[path] = Buffer.from(xml.replace('date1904="true"', 'date1904="1"'));
   }
