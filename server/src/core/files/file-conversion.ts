@@ -2,6 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { IMAGE_ENCODING, LIMITS } from '@berthbook/domain/limits';
 import type { StoredFile } from '@berthbook/domain/schemas/document';
 import { fileTypeFromFile } from 'file-type';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../api-error';
@@ -29,6 +30,9 @@ const decoderPool = new Piscina<object, RgbaBitmap>({
   minThreads: 0,
   idleTimeout: 10_000,
 });
+
+/** HEIC, progressive JPEG and interlaced PNG are decoded whole, which takes over 300 MB at the pixel limit. */
+const limitFullFrameDecodes = pLimit(1);
 
 // Each input is read once, so the cache would only hold memory and deleted files.
 sharp.cache(false);
@@ -67,16 +71,25 @@ function encodeJpeg(image: Sharp, maxEdgePixels: number): Promise<Buffer> {
     .toBuffer();
 }
 
+async function transcodeImage(filePath: string, format: FileFormat, maxEdgePixels: number): Promise<Buffer> {
+  if (format === 'heic') {
+    return limitFullFrameDecodes(async () => {
+      const bitmap = await decodeInWorker('decodeHeic', { filePath, maxPixels: LIMITS.imagePixels });
+      return encodeJpeg(bitmap, maxEdgePixels);
+    });
+  }
+  const image = sharp(filePath, { limitInputPixels: LIMITS.imagePixels });
+  const encodeImage = (): Promise<Buffer> => encodeJpeg(image, maxEdgePixels);
+  const { isProgressive } = await image.metadata();
+  return isProgressive ? limitFullFrameDecodes(encodeImage) : encodeImage();
+}
+
 async function convertImage(
   filePath: string,
   format: FileFormat,
   maxEdgePixels: number,
 ): Promise<ConvertedFile> {
-  const image =
-    format === 'heic'
-      ? await decodeInWorker('decodeHeic', { filePath, maxPixels: LIMITS.imagePixels })
-      : sharp(filePath, { limitInputPixels: LIMITS.imagePixels });
-  const content = await encodeJpeg(image, maxEdgePixels);
+  const content = await transcodeImage(filePath, format, maxEdgePixels);
   const thumbnail = await encodeJpeg(sharp(content), THUMBNAIL_EDGE_PIXELS);
   return { contentType: 'image/jpeg', content, thumbnail };
 }
