@@ -13,11 +13,18 @@ const ROOT_DIRECTORY = new URL('../..', import.meta.url);
 const HOST = '127.0.0.1';
 const INFO_LOG_PREFIX = '{"level":30,';
 
+interface ServerOptions {
+  nodeArguments?: string[];
+  /** Receives each log line above the info level. Defaults to `console.error`. */
+  onProblemLogged?: (logLine: string) => void;
+}
+
 export interface ProductionServer {
   url: string;
   databaseUrl: string;
   storageDirectory: string;
   waitForMail: SmtpListener['waitForMail'];
+  getProcess: () => ChildProcess;
   /** Runs the operator's command. */
   approveCompany: (id: string) => Promise<void>;
   /** Replaces the process, keeping its port, database and storage directory. */
@@ -25,8 +32,11 @@ export interface ProductionServer {
   close: () => Promise<void>;
 }
 
-function startServerProcess(settings: Record<string, string>): Promise<ChildProcess> {
-  const serverProcess = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+function startServerProcess(
+  settings: Record<string, string>,
+  { nodeArguments = [], onProblemLogged = console.error }: ServerOptions,
+): Promise<ChildProcess> {
+  const serverProcess = spawn(process.execPath, [...nodeArguments, '--import', 'tsx', 'server/src/main.ts'], {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...settings, NODE_ENV: 'production' },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -34,7 +44,7 @@ function startServerProcess(settings: Record<string, string>): Promise<ChildProc
   return new Promise((resolve, reject) => {
     createInterface(serverProcess.stdout).on('line', (logLine) => {
       if (logLine.includes('Server listening')) resolve(serverProcess);
-      if (!logLine.startsWith(INFO_LOG_PREFIX)) console.error(logLine);
+      if (!logLine.startsWith(INFO_LOG_PREFIX)) onProblemLogged(logLine);
     });
     serverProcess.once('error', reject);
     serverProcess.once('exit', (exitCode) =>
@@ -50,7 +60,7 @@ async function stopServerProcess(serverProcess: ChildProcess): Promise<void> {
 }
 
 /** Runs the production entry point on a temporary database and storage directory. */
-export async function startProductionServer(): Promise<ProductionServer> {
+export async function startProductionServer(options: ServerOptions = {}): Promise<ProductionServer> {
   const database = await createTestDatabase();
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'berthbook-storage-'));
   const smtpListener = await startSmtpListener();
@@ -71,7 +81,7 @@ export async function startProductionServer(): Promise<ProductionServer> {
     await Promise.all([database.drop(), smtpListener.close(), rm(storageDirectory, { recursive: true })]);
   }
 
-  let serverProcess = await startServerProcess(settings).catch(async (error: unknown) => {
+  let serverProcess = await startServerProcess(settings, options).catch(async (error: unknown) => {
     await releaseResources();
     throw error;
   });
@@ -81,6 +91,7 @@ export async function startProductionServer(): Promise<ProductionServer> {
     databaseUrl: database.url,
     storageDirectory,
     waitForMail: smtpListener.waitForMail,
+    getProcess: () => serverProcess,
     async approveCompany(id) {
       await promisify(execFile)(
         process.execPath,
@@ -93,7 +104,7 @@ export async function startProductionServer(): Promise<ProductionServer> {
     },
     async restart() {
       await stopServerProcess(serverProcess);
-      serverProcess = await startServerProcess(settings);
+      serverProcess = await startServerProcess(settings, options);
     },
     async close() {
       await stopServerProcess(serverProcess);
