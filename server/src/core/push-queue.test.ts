@@ -25,7 +25,9 @@ async function startSecondSession() {
 }
 
 function enqueuePush(transaction, { user } = seafarer) {
-  return pushQueue.enqueuePush(transaction, { userId: user.id, threadId, accountName: 'Example Shipping' });
+  return pushQueue.enqueuePushes(transaction, [
+    { userId: user.id, threadId, accountName: 'Example Shipping' },
+  ]);
 }
 
 function stopWorkers() {

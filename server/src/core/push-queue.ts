@@ -4,7 +4,7 @@ import { fromDrizzle } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { PushSenders } from '../adapters/push/push-sender';
 import { deleteUserTasks, type TaskQueue } from '../adapters/queue/task-queue';
-import type { Database, Transaction } from '../db/database';
+import { preparePerConnection, type Database, type Transaction } from '../db/database';
 import { devices, sessions, users } from '../db/schema';
 
 /** The suffix is the version of `QueuedPush`. */
@@ -41,12 +41,24 @@ interface PushQueueDependencies {
 }
 
 export interface PushQueue {
-  /** Call it after `taskQueue` has started and before the first `enqueuePush`. */
+  /** Call it after `taskQueue` has started and before the first `enqueuePushes`. */
   startWorker: () => Promise<void>;
-  /** Each of the user's devices gets one push, and only if `transaction` commits and notifications are enabled. */
-  enqueuePush: (transaction: Transaction, request: PushRequest) => Promise<void>;
+  /** Each of a user's devices gets one push per request, and only if `transaction` commits and notifications are enabled. */
+  enqueuePushes: (transaction: Transaction, requests: PushRequest[]) => Promise<void>;
   deleteUserPushes: (transaction: Transaction, userId: string) => Promise<void>;
 }
+
+const getDeviceQuery = preparePerConnection((connection) =>
+  connection
+    .select({ userId: users.id, sessionId: devices.sessionId, platform: devices.platform })
+    .from(devices)
+    .innerJoin(sessions, eq(sessions.id, devices.sessionId))
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(sql`${sessions.userId} = any(${sql.placeholder('userIds')})`, eq(users.notificationsEnabled, true)),
+    )
+    .prepare('list_push_devices'),
+);
 
 export function createPushQueue({
   database,
@@ -94,18 +106,16 @@ export function createPushQueue({
     deleteUserPushes: (transaction, userId) =>
       deleteUserTasks(taskQueue, QUEUE_NAME, userId, { db: fromDrizzle(transaction, sql) }),
 
-    async enqueuePush(transaction, { userId, threadId, accountName }) {
-      const userDevices = await transaction
-        .select({ sessionId: devices.sessionId, platform: devices.platform })
-        .from(devices)
-        .innerJoin(sessions, eq(sessions.id, devices.sessionId))
-        .innerJoin(users, eq(users.id, sessions.userId))
-        .where(and(eq(sessions.userId, userId), eq(users.notificationsEnabled, true)));
-      for (const { sessionId, platform } of userDevices) {
-        if (!pushSenders[platform]) continue;
-        const push: QueuedPush = { userId, sessionId, threadId, accountName };
-        await taskQueue.send(QUEUE_NAME, push, { db: fromDrizzle(transaction, sql) });
-      }
+    async enqueuePushes(transaction, requests) {
+      const userDevices = await getDeviceQuery(transaction).execute({
+        userIds: requests.map(({ userId }) => userId),
+      });
+      const tasks = requests.flatMap((request) =>
+        userDevices
+          .filter(({ userId, platform }) => userId === request.userId && pushSenders[platform])
+          .map(({ sessionId }): { data: QueuedPush } => ({ data: { ...request, sessionId } })),
+      );
+      if (tasks.length > 0) await taskQueue.insert(QUEUE_NAME, tasks, { db: fromDrizzle(transaction, sql) });
     },
   };
 }

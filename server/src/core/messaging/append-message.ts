@@ -1,8 +1,9 @@
 import { requiresAcknowledgement } from '@berthbook/domain/rules/acknowledgement';
 import type { Message } from '@berthbook/domain/schemas/message';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { preparePerConnection, type Transaction } from '../../db/database';
 import { messages, threads, type FileRow, type ThreadRow } from '../../db/schema';
+import type { ThreadMessage } from '../realtime/realtime';
 import type { Services } from '../services';
 import { toMessage } from './message-record';
 
@@ -14,74 +15,113 @@ export type NewMessage = Pick<
   'id' | 'senderRole' | 'senderName' | 'category' | 'body' | 'notice' | 'jobId'
 > & { file: FileRow | null };
 
-const IS_TARGET_THREAD = eq(threads.id, sql.placeholder('threadId'));
-const IS_NOTICE = sql.placeholder('isNotice');
+type MessageContent = Omit<NewMessage, 'id'>;
+
+interface MessageTarget {
+  messageId: string;
+  thread: TargetThread;
+}
+
+const MESSAGE_IDS = sql`${sql.placeholder('messageIds')}::uuid[]`;
+const THREAD_IDS = sql`${sql.placeholder('threadIds')}::uuid[]`;
+const IS_NOTICE = sql`${messages.senderRole} = 'system'`;
+const IS_TO_SEAFARER = sql`${messages.senderRole} <> 'seafarer'`;
+
+function selectParameter(name: string): SQL.Aliased {
+  return sql`${sql.placeholder(name)}`.as(name);
+}
 
 const getQueries = preparePerConnection((connection) => ({
-  insertMessage: connection
+  insertMessages: connection
     .insert(messages)
-    .values({
-      id: sql.placeholder('id'),
-      threadId: sql.placeholder('threadId'),
-      sequence: sql`(select ${threads.lastSequence} + 1 from ${threads} where ${IS_TARGET_THREAD})`,
-      senderRole: sql.placeholder('senderRole'),
-      senderName: sql.placeholder('senderName'),
-      category: sql.placeholder('category'),
-      body: sql.placeholder('body'),
-      // The column's encoder would store a null parameter as JSON null.
-      notice: sql`${sql.placeholder('notice')}`,
-      attachmentId: sql.placeholder('attachmentId'),
-      jobId: sql.placeholder('jobId'),
-      awaitsAcknowledgement: sql.placeholder('awaitsAcknowledgement'),
-    })
+    .select(
+      connection
+        // Drizzle requires every column, in the table's order.
+        .select({
+          id: sql`(${MESSAGE_IDS})[array_position(${THREAD_IDS}, ${threads.id})]`.as('messageId'),
+          threadId: threads.id,
+          sequence: sql`${threads.lastSequence} + 1`.as('sequence'),
+          senderRole: selectParameter('senderRole'),
+          senderName: selectParameter('senderName'),
+          category: selectParameter('category'),
+          body: selectParameter('body'),
+          notice: selectParameter('notice'),
+          attachmentId: selectParameter('attachmentId'),
+          jobId: selectParameter('jobId'),
+          sentAt: sql`clock_timestamp()`.as('sentAt'),
+          readAt: sql`null`.as('readAt'),
+          acknowledgedAt: sql`null`.as('acknowledgedAt'),
+          awaitsAcknowledgement: selectParameter('awaitsAcknowledgement'),
+        })
+        .from(threads)
+        .where(sql`${threads.id} = any(${THREAD_IDS})`),
+    )
     .onConflictDoNothing({ target: messages.id })
     .returning()
-    .prepare('insert_message'),
-  advanceThread: connection
+    .prepare('insert_messages'),
+  advanceThreads: connection
     .update(threads)
     .set({
-      lastSequence: sql`${threads.lastSequence} + 1`,
-      lastMessageAt: sql`${sql.placeholder('sentAt')}`,
-      inboxSequence: sql`case when ${IS_NOTICE} then ${threads.inboxSequence} else ${threads.lastSequence} + 1 end`,
-      inboxMessageAt: sql`case when ${IS_NOTICE} then ${threads.inboxMessageAt} else ${sql.placeholder('sentAt')} end`,
-      seafarerUnreadCount: sql`${threads.seafarerUnreadCount} + ${sql.placeholder('seafarerIncrement')}`,
-      companyUnreadCount: sql`${threads.companyUnreadCount} + ${sql.placeholder('companyIncrement')}`,
+      lastSequence: messages.sequence,
+      lastMessageAt: messages.sentAt,
+      inboxSequence: sql`case when ${IS_NOTICE} then ${threads.inboxSequence} else ${messages.sequence} end`,
+      inboxMessageAt: sql`case when ${IS_NOTICE} then ${threads.inboxMessageAt} else ${messages.sentAt} end`,
+      seafarerUnreadCount: sql`${threads.seafarerUnreadCount} + (${IS_TO_SEAFARER})::int`,
+      companyUnreadCount: sql`${threads.companyUnreadCount} + (not ${IS_TO_SEAFARER})::int`,
     })
-    .where(IS_TARGET_THREAD)
-    .prepare('advance_thread'),
+    .from(messages)
+    .where(and(eq(messages.threadId, threads.id), sql`${messages.id} = any(${MESSAGE_IDS})`))
+    .prepare('advance_threads'),
 }));
 
 /**
- * The only function that adds a message. It queues the push, and emits `message:new` after the commit.
- * Returns undefined, with nothing changed, when the id exists. The caller holds the seafarer's user lock.
+ * The only function that adds messages: one copy for each of `targets`, whose threads must differ, in a constant
+ * number of queries. It queues the pushes, and emits `message:new` after the commit. A target whose `messageId`
+ * exists is skipped and omitted from the result. The caller holds the seafarers' user locks.
  */
-export async function appendMessage(
+export async function appendMessages(
   { pushQueue, realtime }: Services,
   transaction: Transaction,
-  thread: TargetThread,
-  { file, ...fields }: NewMessage,
-): Promise<Message | undefined> {
-  const { id: threadId, userId, accountName } = thread;
-  const { insertMessage, advanceThread } = getQueries(transaction);
-  const [row] = await insertMessage.execute({
+  targets: MessageTarget[],
+  { file, ...fields }: MessageContent,
+): Promise<ThreadMessage[]> {
+  const { insertMessages, advanceThreads } = getQueries(transaction);
+  const rows = await insertMessages.execute({
     ...fields,
-    threadId,
+    messageIds: targets.map(({ messageId }) => messageId),
+    threadIds: targets.map(({ thread }) => thread.id),
     attachmentId: file?.id ?? null,
     awaitsAcknowledgement: requiresAcknowledgement(fields),
   });
-  if (!row) return undefined;
+  if (rows.length === 0) return [];
+  await advanceThreads.execute({ messageIds: rows.map(({ id }) => id) });
 
-  const isToSeafarer = row.senderRole !== 'seafarer';
-  await advanceThread.execute({
-    threadId,
-    sentAt: row.sentAt,
-    isNotice: row.senderRole === 'system',
-    seafarerIncrement: isToSeafarer ? 1 : 0,
-    companyIncrement: isToSeafarer ? 0 : 1,
+  const rowsByThreadId = new Map(rows.map((row) => [row.threadId, row]));
+  const threadMessages = targets.flatMap(({ thread }) => {
+    const row = rowsByThreadId.get(thread.id);
+    return row ? [{ thread, message: toMessage({ message: row, file }) }] : [];
   });
-  if (isToSeafarer) await pushQueue.enqueuePush(transaction, { userId, threadId, accountName });
+  if (fields.senderRole !== 'seafarer') {
+    await pushQueue.enqueuePushes(
+      transaction,
+      threadMessages.map(({ thread: { id, userId, accountName } }) => ({
+        userId,
+        threadId: id,
+        accountName,
+      })),
+    );
+  }
+  transaction.afterCommit(() => realtime.publishMessages(threadMessages));
+  return threadMessages;
+}
 
-  const message = toMessage({ message: row, file });
-  transaction.afterCommit(() => realtime.toThread(thread).emit('message:new', message));
-  return message;
+/** Returns undefined, with nothing changed, when the id exists. */
+export async function appendMessage(
+  services: Services,
+  transaction: Transaction,
+  thread: TargetThread,
+  { id, ...content }: NewMessage,
+): Promise<Message | undefined> {
+  const [threadMessage] = await appendMessages(services, transaction, [{ messageId: id, thread }], content);
+  return threadMessage?.message;
 }

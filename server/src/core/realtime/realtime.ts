@@ -1,8 +1,9 @@
 import type { Server as HttpServer } from 'node:http';
 import { LIMITS } from '@berthbook/domain/limits';
+import type { Message } from '@berthbook/domain/schemas/message';
 import { SOCKET_PATH, type ClientEvents, type ServerEvents } from '@berthbook/domain/schemas/realtime';
 import type { Logger } from 'pino';
-import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import { Server, type Socket } from 'socket.io';
 import { createPool } from '../../db/database';
 import type { ThreadRow } from '../../db/schema';
 import { authenticateHandshake, type SocketSession, type Viewer } from '../access';
@@ -13,9 +14,21 @@ import { createPostgresAdapter } from './postgres-adapter';
 /** One connection listens and one publishes, which keeps a process's events in order. */
 const ADAPTER_CONNECTION_COUNT = 2;
 
+type ThreadParties = Pick<ThreadRow, 'userId' | 'accountId'>;
+
+export interface ThreadMessage {
+  thread: ThreadParties;
+  message: Message;
+}
+
+/** Sent between server processes. */
+interface ProcessEvents {
+  'messages:appended': (threadMessages: ThreadMessage[]) => void;
+}
+
 type UnvalidatedEvents = Record<keyof ClientEvents, (...eventArguments: unknown[]) => void>;
-type SocketServer = Server<UnvalidatedEvents, ServerEvents, DefaultEventsMap, SocketSession>;
-type ServerSocket = Socket<UnvalidatedEvents, ServerEvents, DefaultEventsMap, SocketSession>;
+type SocketServer = Server<UnvalidatedEvents, ServerEvents, ProcessEvents, SocketSession>;
+type ServerSocket = Socket<UnvalidatedEvents, ServerEvents, ProcessEvents, SocketSession>;
 
 export type SessionSelector = { sessionId: string } | { userId: string };
 export type SendHandler = (viewer: Viewer, request: unknown) => Promise<object>;
@@ -24,7 +37,9 @@ export interface Realtime {
   /** Resolves once events from other processes arrive. Call it after adding the server's `request` listener. */
   start: (httpServer: HttpServer, handleSend: SendHandler) => Promise<void>;
   /** Addresses the seafarer's devices and the company's staff, on every process. */
-  toThread: (thread: Pick<ThreadRow, 'userId' | 'accountId'>) => ReturnType<SocketServer['to']>;
+  toThread: (thread: ThreadParties) => ReturnType<SocketServer['to']>;
+  /** Emits `message:new` to each thread. The batch reaches the other processes as one event. */
+  publishMessages: (threadMessages: ThreadMessage[]) => void;
   disconnectSockets: (selector: SessionSelector) => void;
   /** Also closes the HTTP server. */
   close: () => Promise<void>;
@@ -88,6 +103,15 @@ export function createRealtime({ databaseUrl, publicUrl, sessionStore, logger }:
     for (const socket of io.sockets.sockets.values()) socket.conn.close();
   }
 
+  const toThread: Realtime['toThread'] = ({ userId, accountId }) =>
+    io.to([buildRoomName('user', userId), buildRoomName('company', accountId)]);
+
+  function emitToLocalSockets(threadMessages: ThreadMessage[]): void {
+    for (const { thread, message } of threadMessages) toThread(thread).local.emit('message:new', message);
+  }
+
+  io.on('messages:appended', emitToLocalSockets);
+
   io.use((socket, next) => {
     authenticateSocket(socket).then(
       (session) => {
@@ -112,8 +136,12 @@ export function createRealtime({ databaseUrl, publicUrl, sessionStore, logger }:
       io.attach(httpServer);
     },
 
-    toThread: ({ userId, accountId }) =>
-      io.to([buildRoomName('user', userId), buildRoomName('company', accountId)]),
+    toThread,
+
+    publishMessages(threadMessages) {
+      io.serverSideEmit('messages:appended', threadMessages);
+      emitToLocalSockets(threadMessages);
+    },
 
     disconnectSockets(selector) {
       const room =

@@ -8,7 +8,7 @@ import { assertApproved, type Viewer } from '../../core/access';
 import { ApiError, createFieldError, parseInput } from '../../core/api-error';
 import { requireAttachment, retainAttachment } from '../../core/files/attachments';
 import { buildBulkResult } from '../../core/hiring/bulk-result';
-import { appendMessage, type NewMessage } from '../../core/messaging/append-message';
+import { appendMessage, appendMessages, type NewMessage } from '../../core/messaging/append-message';
 import { toMessage } from '../../core/messaging/message-record';
 import type { Services } from '../../core/services';
 import { computeSha256 } from '../../core/sha256';
@@ -71,29 +71,18 @@ async function findReplayedMessage(
 export function createSendOperations(services: Services): SendOperations {
   const { database, messageLimiter } = services;
 
-  /** Returns undefined for a new message in a read-only thread. A replay succeeds there too. */
-  async function deliverMessage(
-    transaction: Transaction,
-    thread: LockedThread,
-    request: NewMessage,
-  ): Promise<Message | undefined> {
-    const message = thread.isWritable
-      ? await appendMessage(services, transaction, thread, request)
-      : undefined;
-    return message ?? findReplayedMessage(transaction, thread.id, request);
-  }
-
+  /** A replay also succeeds in a read-only thread. */
   async function sendMessage(
     transaction: Transaction,
     viewer: Viewer,
     thread: LockedThread,
     request: CompanyMessage,
   ): Promise<Message> {
-    const message = await deliverMessage(
-      transaction,
-      thread,
-      await buildMessage(transaction, viewer, request),
-    );
+    const newMessage = await buildMessage(transaction, viewer, request);
+    const appendedMessage = thread.isWritable
+      ? await appendMessage(services, transaction, thread, newMessage)
+      : undefined;
+    const message = appendedMessage ?? (await findReplayedMessage(transaction, thread.id, newMessage));
     if (!message) throw new ApiError('thread_read_only');
     if (message.attachment) await retainAttachment(transaction, message.attachment.id);
     return message;
@@ -124,10 +113,20 @@ export function createSendOperations(services: Services): SendOperations {
       return database.transaction(async (transaction) => {
         const memberThreads = await lockMemberThreads(transaction, staff.account.id, userIds);
         const message = await buildMessage(transaction, { staff }, request);
-        const recipientIds = new Set<string>();
-        for (const thread of memberThreads) {
-          const id = deriveMessageId(message.id, thread.id);
-          if (await deliverMessage(transaction, thread, { ...message, id })) recipientIds.add(thread.userId);
+        const targets = memberThreads.map((thread) => ({
+          thread,
+          messageId: deriveMessageId(message.id, thread.id),
+        }));
+        const writableTargets = targets.filter(({ thread }) => thread.isWritable);
+        const appendedMessages = await appendMessages(services, transaction, writableTargets, message);
+        const recipientIds = new Set(appendedMessages.map(({ thread }) => thread.userId));
+        for (const { thread, messageId } of targets) {
+          if (recipientIds.has(thread.userId)) continue;
+          const replayedMessage = await findReplayedMessage(transaction, thread.id, {
+            ...message,
+            id: messageId,
+          });
+          if (replayedMessage) recipientIds.add(thread.userId);
         }
         if (message.file && recipientIds.size > 0) await retainAttachment(transaction, message.file.id);
         return buildBulkResult(userIds, recipientIds);
