@@ -2,11 +2,13 @@ import type { Attachment, Message } from '@berthbook/domain/schemas/message';
 import type { FileRow, MessageRow } from '../../db/schema';
 import { toStoredFile } from '../records/record-reader';
 
-export function toAttachment(file: FileRow): Attachment {
+export type AttachmentFile = Pick<FileRow, 'id' | 'fileName' | 'contentType' | 'byteSize'>;
+
+export function toAttachment(file: AttachmentFile): Attachment {
   return { ...toStoredFile({ id: file.id, file }), fileName: file.fileName ?? '' };
 }
 
-export function toMessage({ message, file }: { message: MessageRow; file: FileRow | null }): Message {
+export function toMessage({ message, file }: { message: MessageRow; file: AttachmentFile | null }): Message {
   return {
     id: message.id,
     threadId: message.threadId,

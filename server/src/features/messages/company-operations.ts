@@ -16,6 +16,7 @@ import {
 } from '../../core/pagination';
 import type { Services } from '../../core/services';
 import { files, IS_UNREAD_BY_COMPANY, memberships, messages, profiles, threads } from '../../db/schema';
+import { createMessageReader } from './message-pages';
 import { createThreadOperations } from './thread-operations';
 import { THREAD_COLUMNS } from './thread-sql';
 
@@ -35,7 +36,8 @@ interface InboxOperations {
 
 export function createInboxOperations(services: Services): InboxOperations {
   const { database, fileStore } = services;
-  const { readMessages, markMessagesRead } = createThreadOperations(services);
+  const { markMessagesRead } = createThreadOperations(services);
+  const readMessages = createMessageReader(database, 'list_company_messages');
 
   function selectThreads(company: Company, condition: SQL | undefined): Promise<CompanyThread[]> {
     return database
@@ -79,7 +81,7 @@ export function createInboxOperations(services: Services): InboxOperations {
 
     async listMessages(company, threadId, cursor) {
       const thread = await getThread(company, threadId);
-      return readMessages(thread.id, cursor);
+      return readMessages({ threadId: thread.id }, cursor);
     },
 
     async markThreadRead(staff, threadId, upToSequence) {

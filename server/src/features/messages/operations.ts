@@ -10,6 +10,7 @@ import type { Services } from '../../core/services';
 import type { Transaction } from '../../db/database';
 import { accounts, files, messages, threads } from '../../db/schema';
 import { NOW } from '../../db/schema/columns';
+import { createMessageReader } from './message-pages';
 import { lockThread } from './thread-lock';
 import { createThreadOperations } from './thread-operations';
 import { IS_LAST_MESSAGE, THREAD_COLUMNS } from './thread-sql';
@@ -23,6 +24,11 @@ interface MessageOperations {
   acknowledgeMessage: (seafarer: User, id: string) => Promise<Message>;
 }
 
+const IS_OWN_THREAD = sql`exists (
+  select from ${threads}
+  where ${eq(threads.id, sql.placeholder('threadId'))} and ${eq(threads.userId, sql.placeholder('userId'))}
+)`;
+
 async function requireMessage(transaction: Transaction, id: string): Promise<Message> {
   const [row] = await transaction
     .select({ message: messages, file: files })
@@ -35,7 +41,8 @@ async function requireMessage(transaction: Transaction, id: string): Promise<Mes
 
 export function createMessageOperations(services: Services): MessageOperations {
   const { database, realtime } = services;
-  const { readMessages, markMessagesRead } = createThreadOperations(services);
+  const { markMessagesRead } = createThreadOperations(services);
+  const readOwnMessages = createMessageReader(database, 'list_seafarer_messages', IS_OWN_THREAD);
   const listQuery = database
     .select({
       ...THREAD_COLUMNS,
@@ -65,8 +72,10 @@ export function createMessageOperations(services: Services): MessageOperations {
     listThreads,
 
     async listMessages(seafarer, threadId, cursor) {
-      const thread = await getThread(seafarer, threadId);
-      return readMessages(thread.id, cursor);
+      const page = await readOwnMessages({ threadId, userId: seafarer.id }, cursor);
+      // Another user's thread also yields an empty page; `getThread` rejects for it.
+      if (page.items.length === 0) await getThread(seafarer, threadId);
+      return page;
     },
 
     async markThreadRead(seafarer, threadId, upToSequence) {
