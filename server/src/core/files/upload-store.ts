@@ -3,7 +3,7 @@ import { LIMITS } from '@berthbook/domain/limits';
 import { and, eq, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import type { FileStorage } from '../../adapters/storage/file-storage';
-import type { Database, QueryExecutor, Transaction } from '../../db/database';
+import { preparePerConnection, type Database, type QueryExecutor, type Transaction } from '../../db/database';
 import { documents, uploadParts, uploads } from '../../db/schema';
 import { NOW } from '../../db/schema/columns';
 import { ApiError } from '../api-error';
@@ -55,7 +55,35 @@ async function insertUpload(transaction: Transaction, upload: NewUpload): Promis
   await transaction.insert(uploads).values({ ...upload, expiresAt: UPLOAD_EXPIRY });
 }
 
+const getPartQueries = preparePerConnection((connection) => ({
+  // A compare-and-set, so a stalled request on another process holds no lock.
+  advanceUpload: connection
+    .update(uploads)
+    .set({ receivedBytes: sql`${sql.placeholder('endOffset')}`, expiresAt: UPLOAD_EXPIRY })
+    .where(
+      and(
+        eq(uploads.id, sql.placeholder('uploadId')),
+        eq(uploads.receivedBytes, sql.placeholder('startOffset')),
+      ),
+    )
+    .prepare('advance_upload'),
+  attachPart: connection
+    .update(uploadParts)
+    .set({ uploadId: sql`${sql.placeholder('uploadId')}`, writeDeadline: null })
+    .where(eq(uploadParts.id, sql.placeholder('partId')))
+    .prepare('attach_upload_part'),
+}));
+
 export function createUploadStore(database: Database, storage: FileStorage, logger: Logger): UploadStore {
+  const insertPart = database
+    .insert(uploadParts)
+    .values({
+      id: sql.placeholder('partId'),
+      startOffset: sql.placeholder('startOffset'),
+      writeDeadline: PART_WRITE_DEADLINE,
+    })
+    .prepare('insert_upload_part');
+
   async function purgeUploads(): Promise<void> {
     try {
       await database.delete(uploads).where(lte(uploads.expiresAt, NOW));
@@ -81,21 +109,14 @@ export function createUploadStore(database: Database, storage: FileStorage, logg
 
     async appendPart(uploadId, startOffset, bytes) {
       const partId = randomUUID();
-      await database
-        .insert(uploadParts)
-        .values({ id: partId, startOffset, writeDeadline: PART_WRITE_DEADLINE });
+      const part = { partId, uploadId, startOffset, endOffset: startOffset + bytes.byteLength };
+      await insertPart.execute(part);
       await storage.writeFile(buildStorageKey(partId), bytes);
       await database.transaction(async (transaction) => {
-        // A compare-and-set, so a stalled request on another process holds no lock.
-        const { rowCount } = await transaction
-          .update(uploads)
-          .set({ receivedBytes: startOffset + bytes.byteLength, expiresAt: UPLOAD_EXPIRY })
-          .where(and(eq(uploads.id, uploadId), eq(uploads.receivedBytes, startOffset)));
+        const { advanceUpload, attachPart } = getPartQueries(transaction);
+        const { rowCount } = await advanceUpload.execute(part);
         if (rowCount === 0) throw new ApiError('upload_offset_conflict');
-        await transaction
-          .update(uploadParts)
-          .set({ uploadId, writeDeadline: null })
-          .where(eq(uploadParts.id, partId));
+        await attachPart.execute(part);
       });
     },
 
