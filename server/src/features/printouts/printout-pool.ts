@@ -2,8 +2,8 @@ import { Piscina } from 'piscina';
 import type { CvContent } from './cv/render-cv';
 import type { PackErrorCode, PackTask } from './pack/write-pack';
 
-/** Bounds memory: a pack's scans are held in full while it is written. */
-export const MAX_CONCURRENT_PACKS = 2;
+/** Bounds memory: a thread that writes packs near the size limit grows by hundreds of megabytes. */
+export const MAX_CONCURRENT_PACKS = 1;
 const RENDER_TIMEOUT_MS = 60_000;
 
 const printoutPool = new Piscina({
