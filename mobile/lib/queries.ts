@@ -14,6 +14,8 @@ import type { QueryClient } from '@tanstack/react-query';
 export interface CachedQuery<Data> {
   queryKey: readonly string[];
   queryFn: (context: { client: QueryClient }) => Promise<Data>;
+  /** False for data that is rarely changed elsewhere: it is refetched on foreground and reconnect only. */
+  refetchOnMount?: false;
 }
 
 export type ListQuery<Item> = CachedQuery<VersionedList<Item>>;
@@ -48,13 +50,13 @@ function defineListQuery<Item>(
 
 export function createQueries(api: SeafarerApi): Queries {
   return {
-    user: { queryKey: [PERSISTED_KEY_PREFIX, 'user'], queryFn: () => api.getUser() },
+    user: { queryKey: [PERSISTED_KEY_PREFIX, 'user'], queryFn: () => api.getUser(), refetchOnMount: false },
     profile: { queryKey: [PERSISTED_KEY_PREFIX, 'profile'], queryFn: () => api.getProfile() },
     documents: defineListQuery('documents', api.listDocuments),
     assignments: defineListQuery('assignments', api.listAssignments),
     memberships: defineListQuery('memberships', api.listMemberships),
     jobs: defineListQuery('jobs', api.listJobs),
-    applications: defineListQuery('applications', api.listApplications),
+    applications: { ...defineListQuery('applications', api.listApplications), refetchOnMount: false },
     threads: defineListQuery('threads', api.listThreads),
   };
 }

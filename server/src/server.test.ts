@@ -9,9 +9,12 @@ import { buildRegistration, setUpTestServer, startTestServer } from '../test-sup
 const { anonymous, database, databaseUrl, logLines, registerSeafarer } = await setUpTestServer();
 const seafarer = await registerSeafarer();
 const SECURITY_HEADERS = {
-  'content-security-policy': expect.stringContaining("default-src 'none'; script-src 'self';"),
   'strict-transport-security': 'max-age=31536000; includeSubDomains',
   'x-content-type-options': 'nosniff',
+};
+const DOCUMENT_HEADERS = {
+  ...SECURITY_HEADERS,
+  'content-security-policy': expect.stringContaining("default-src 'none'; script-src 'self';"),
 };
 const API_HEADERS = { ...SECURITY_HEADERS, 'berthbook-api': '1', 'cache-control': 'no-store' };
 
@@ -25,9 +28,12 @@ test.each([
   expect(await seafarer.get(path)).toMatchObject({ status, headers: API_HEADERS });
 });
 
-test.each(['/', '/company', '/missing.js'])('answers %s with the security headers', async (path) => {
-  expect((await anonymous.get(path)).headers).toMatchObject(SECURITY_HEADERS);
-});
+test.each(['/', '/company', '/missing.js', '/api/files/1'])(
+  'answers %s with the security headers',
+  async (path) => {
+    expect((await anonymous.get(path)).headers).toMatchObject(DOCUMENT_HEADERS);
+  },
+);
 
 test('answers an unchanged list with 304 and the API headers', async () => {
   const { headers } = await seafarer.get('/api/documents');

@@ -5,7 +5,10 @@ interface DroppingProxy {
   url: string;
   /** The bytes forwarded from clients to the target, HTTP headers included. */
   getForwardedBytes: () => number;
+  getReturnedBytes: () => number;
   getDropCount: () => number;
+  /** The next drop comes a whole interval later. */
+  resetCounts: () => void;
   close: () => Promise<void>;
 }
 
@@ -17,6 +20,7 @@ export async function startDroppingProxy(
   const { hostname, port } = new URL(targetUrl);
   const openSockets = new Set<Socket>();
   let forwardedBytes = 0;
+  let returnedBytes = 0;
 
   const proxy = createServer((clientSocket) => {
     const targetSocket = connect(Number(port), hostname);
@@ -26,6 +30,7 @@ export async function startDroppingProxy(
       socket.on('error', () => clientSocket.destroy());
     }
     targetSocket.pipe(clientSocket);
+    targetSocket.on('data', (chunk: Buffer) => (returnedBytes += chunk.length));
     clientSocket.on('close', () => targetSocket.end().resume());
     clientSocket.on('data', (chunk: Buffer) => {
       const bytesUntilDrop = dropIntervalBytes - (forwardedBytes % dropIntervalBytes);
@@ -40,6 +45,11 @@ export async function startDroppingProxy(
   return {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
     getForwardedBytes: () => forwardedBytes,
+    getReturnedBytes: () => returnedBytes,
+    resetCounts() {
+      forwardedBytes = 0;
+      returnedBytes = 0;
+    },
     getDropCount: () => Math.floor(forwardedBytes / dropIntervalBytes),
 
     async close() {

@@ -1,8 +1,8 @@
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { mergeClasses } from './merge-classes';
+import { VirtualList } from './VirtualList';
 
 const COLUMN_CLASSES = 'w-full max-w-column self-center px-4';
 
@@ -25,14 +25,13 @@ export function RecordList<Item extends { id: string }>({
 }: RecordListProps<Item>): ReactElement {
   const refreshProps = usePullToRefresh(onRefresh);
   return (
-    <FlashList
+    <VirtualList
       {...(onRefresh && refreshProps)}
       data={items}
       onEndReached={onEndReached}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
-      // Enabled, it would scroll an item that was added at the top out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+
       renderItem={({ item, index }) => (
         <View className={mergeClasses(COLUMN_CLASSES, 'pb-4')}>{renderItem(item, index)}</View>
       )}

@@ -1,13 +1,15 @@
 import { useSchemaForm, type SchemaForm } from '@/hooks/form/useSchemaForm';
 import { useAppRuntime } from '@/lib/app-runtime';
-import { loginSchema, registrationSchema } from '@berthbook/domain/schemas/auth';
-import { z } from 'zod';
+import { createOfflineError } from '@berthbook/client/api-error';
+import { useEffect } from 'react';
+import type * as AuthFormSchemas from './auth-form-schemas';
+import type { LoginValues, RegistrationValues } from './auth-form-schemas';
 
-const loginFormSchema = loginSchema.extend({ isPersistent: z.boolean() });
-const registrationFormSchema = registrationSchema.extend({ isPersistent: z.boolean() });
-
-type LoginValues = z.output<typeof loginFormSchema>;
-type RegistrationValues = z.output<typeof registrationFormSchema>;
+/** Zod is a sixth of the login screen's bytes, so it downloads while the user types. */
+function useSchemaLoader(): () => Promise<typeof AuthFormSchemas> {
+  useEffect(() => void import('./auth-form-schemas').catch(() => undefined), []);
+  return () => import('./auth-form-schemas').catch(() => Promise.reject(createOfflineError()));
+}
 
 export function useIsSharedDevicePossible(): boolean {
   return useAppRuntime().services.sessionStorage.supportsTabSessions;
@@ -15,8 +17,9 @@ export function useIsSharedDevicePossible(): boolean {
 
 export function useLoginForm(): SchemaForm<LoginValues, LoginValues> {
   const { services, sessionManager } = useAppRuntime();
-  return useSchemaForm({
-    schema: loginFormSchema,
+  const loadSchemas = useSchemaLoader();
+  return useSchemaForm<LoginValues, LoginValues>({
+    schema: async () => (await loadSchemas()).loginFormSchema,
     initialValues: { email: '', password: '', isPersistent: !useIsSharedDevicePossible() },
     onSubmit: async ({ isPersistent, ...request }) => {
       const session = await services.backend.createApi({}).logIn(request);
@@ -27,8 +30,9 @@ export function useLoginForm(): SchemaForm<LoginValues, LoginValues> {
 
 export function useRegistrationForm(): SchemaForm<RegistrationValues, RegistrationValues> {
   const { services, sessionManager, sessionStore } = useAppRuntime();
-  return useSchemaForm({
-    schema: registrationFormSchema,
+  const loadSchemas = useSchemaLoader();
+  return useSchemaForm<RegistrationValues, RegistrationValues>({
+    schema: async () => (await loadSchemas()).registrationFormSchema,
     initialValues: {
       fullName: '',
       email: '',

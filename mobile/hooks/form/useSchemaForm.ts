@@ -1,6 +1,6 @@
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { ApiError } from '@berthbook/client/api-error';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import {
   get,
@@ -25,7 +25,7 @@ export interface SchemaForm<Values extends FieldValues, Output> {
 }
 
 interface SchemaFormOptions<Values, Output> {
-  schema: ZodType<Output, Values>;
+  schema: ZodType<Output, Values> | (() => Promise<ZodType<Output, Values>>);
   initialValues: Values;
   /** A rejection is shown at the fields that it names, or else above the submit button. */
   onSubmit: (output: Output) => Promise<void>;
@@ -38,12 +38,16 @@ export function useSchemaForm<Values extends FieldValues, Output>({
 }: SchemaFormOptions<Values, Output>): SchemaForm<Values, Output> {
   const { t } = useTranslation();
   const { describeError } = useErrorMessage();
+  const loadSchema = async (): Promise<ZodType<Output, Values>> =>
+    typeof schema === 'function' ? schema() : schema;
   const form = useForm<Values, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: async (...parameters) => standardSchemaResolver(await loadSchema())(...parameters),
     defaultValues: initialValues as DefaultValues<Values>,
   });
   const [submitError, setSubmitError] = useState<string | null>(null);
-  const { isSubmitting, errors } = form.formState;
+  // Not the form's own flag, which stays set when loading the schema fails.
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const { errors } = form.formState;
 
   function showError(error: unknown): void {
     const fieldErrors = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
@@ -58,7 +62,11 @@ export function useSchemaForm<Values extends FieldValues, Output>({
   function submitForm(): void {
     if (isSubmitting) return;
     setSubmitError(null);
-    void form.handleSubmit((output) => onSubmit(output).catch(showError))();
+    setIsSubmitting(true);
+    void form
+      .handleSubmit((output) => onSubmit(output).catch(showError))()
+      .catch(showError)
+      .finally(() => setIsSubmitting(false));
   }
 
   const hasFieldErrors = Object.keys(errors).length > 0;

@@ -14,14 +14,15 @@ interface JobSearch extends QueryState<Job[]> {
 /** The newest open jobs, which the device keeps. */
 export function useNewestJobs(): QueryState<Job[]> {
   const { queries } = useSessionScope();
-  useRefetchOnFocus(queries.jobs);
+  useRefetchOnFocus(queries.jobs, { stale: true });
   return useListQuery(queries.jobs);
 }
 
 /** Filters the cached jobs at once, and asks the server only when it has more than the device keeps. */
 export function useJobSearch(filter: JobFilter): JobSearch {
   const { api, queries } = useSessionScope();
-  const newestJobs = useNewestJobs();
+  const newestJobs = useListQuery(queries.jobs);
+  useRefetchOnFocus(queries.jobs);
   const hasUncachedJobs = Boolean(useQuery(queries.jobs).data?.nextCursor);
   const search = useInfiniteQuery({
     queryKey: [JOB_KEY_PREFIX, 'search', filter],

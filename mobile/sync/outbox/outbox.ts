@@ -30,7 +30,10 @@ export interface Outbox
 export async function openOutbox(options: OutboxOptions): Promise<Outbox> {
   const { api, device, documentCache } = options;
   const storage = createOutboxStorage(options);
-  const runner = createOutboxRunner({ api, media: device.media, storage, documentCache }, options);
+  const runner = createOutboxRunner(
+    { api, media: device.media, storage, documentCache, isLinkUnreliable: false },
+    options,
+  );
   await storage.loadEntries();
 
   async function updateAndSync(

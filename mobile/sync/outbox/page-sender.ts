@@ -42,13 +42,14 @@ async function transferPage(
 ): Promise<DocumentRecord> {
   const { api, media } = context;
   const file = await media.openUploadSource(page);
-  if (page.wasAttempted) {
+  if (!page.wasAttempted) await updatePage(context, key, { wasAttempted: true });
+  if (page.wasAttempted || context.isLinkUnreliable) {
     return api.resumePageUpload(
       { ...key, file, byteSize: page.byteSize, sha256: await media.computeSha256(page.uri) },
       options,
     );
   }
-  await updatePage(context, key, { wasAttempted: true });
+
   return api.uploadPage({ ...key, file }, options);
 }
 
@@ -76,6 +77,7 @@ export async function sendPage(
       unsentPages: latest.unsentPages.filter(({ id }) => id !== page.id),
     }));
   } catch (error) {
+    if (hasErrorCode(error, 'offline') && !options.signal?.aborted) context.isLinkUnreliable = true;
     if (!isRefusal(error)) throw error;
     if (hasErrorCode(error, 'record_deleted', 'not_found'))
       await handleDeletedDocument(context, key.documentId);

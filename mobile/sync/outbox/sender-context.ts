@@ -19,6 +19,8 @@ export interface SenderContext {
   api: RecordsApi;
   media: MediaService;
   storage: OutboxStorage;
+  /** Set once an upload has broken in this session. Later pages then start as resumable uploads. */
+  isLinkUnreliable: boolean;
   documentCache: DocumentCache;
 }
 

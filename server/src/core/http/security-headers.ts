@@ -20,15 +20,23 @@ const CONTENT_SECURITY_POLICY = [
   "base-uri 'none'",
 ].join('; ');
 
-const SECURITY_HEADERS = new Map([
+/** Only a rendered document needs these, and they would double the size of a 304 on a metered link. */
+const DOCUMENT_HEADERS = new Map([
   ['Content-Security-Policy', CONTENT_SECURITY_POLICY],
+  ['Referrer-Policy', 'same-origin'],
+]);
+
+/** Stored files are rendered; every other API response is JSON or a download. */
+const DATA_PATH_PATTERN = /^\/api\/(?!files\/)[\w/-]*(\?|$)/;
+
+const SECURITY_HEADERS = new Map([
   // Browsers ignore this header over plain HTTP, so it does not affect loopback.
   ['Strict-Transport-Security', 'max-age=31536000; includeSubDomains'],
-  ['Referrer-Policy', 'same-origin'],
   ['X-Content-Type-Options', 'nosniff'],
 ]);
 
 /** Uses Node's response, so that the headers survive a handler that builds its own `Response`. */
 export function setSecurityHeaders(response: ServerResponse): void {
   response.setHeaders(SECURITY_HEADERS);
+  if (!DATA_PATH_PATTERN.test(response.req.url ?? '')) response.setHeaders(DOCUMENT_HEADERS);
 }

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { extname } from 'node:path';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type Context } from 'hono';
+import { etag } from 'hono/etag';
 
 const HASHED_FILE_PATTERN = /\/(_expo|assets)\/.+\.\w+$/;
 
@@ -18,6 +19,8 @@ export function createWebAppRoutes(buildDirectory: string, basePath = ''): Hono 
   const options = { root: buildDirectory, precompressed: true, onFound: setCacheControl };
   const serveIndex = serveStatic({ ...options, path: 'index.html' });
   const serveFile = serveStatic({ ...options, rewriteRequestPath: (path) => path.slice(basePath.length) });
+  // Browsers check this script for an update on every launch.
+  routes.get(`${basePath}/service-worker.js`, etag());
   routes.get(`${basePath}/*`, serveFile, (c, next) => (extname(c.req.path) ? next() : serveIndex(c, next)));
   return routes;
 }
