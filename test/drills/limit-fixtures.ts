@@ -50,8 +50,10 @@ export const test = baseTest.extend<LimitFixtures, { server: ProductionServer }>
     async ({ server }, use) => {
       await use();
       const peakRss = await readPeakRssMebibytes(server);
-      console.log(`Peak RSS so far: ${peakRss} MiB`);
+      console.log(`Peak RSS: ${peakRss} MiB`);
       expect(peakRss, 'peak RSS in MiB').toBeLessThan(MAX_RSS_MEBIBYTES);
+      // The bound is per limit, so memory that a heavy test leaves resident must not count against the next.
+      if (peakRss > MAX_RSS_MEBIBYTES / 2) await server.restart();
     },
     { auto: true },
   ],

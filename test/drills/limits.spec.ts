@@ -179,9 +179,15 @@ for (const [name, errorCode, buildFile] of [
     (factor) => buildPaddedWorkbook(LIMITS.spreadsheetUnpackedBytes * factor),
   ],
 ]) {
+  let largestFile, oversizedFile;
+  // Zipping blocks the event loop. Between requests, that would leave `fetch` with expired keep-alive connections.
+  test.beforeAll(() => {
+    [largestFile, oversizedFile] = [1, EXCESS_FACTOR].map(buildFile);
+  });
+
   test(`${name} per spreadsheet`, async ({ seafarer }) => {
-    expect((await seafarer.postFile(PREVIEW_PATH, buildFile(1))).status).toBe(200);
-    expect(await seafarer.postFile(PREVIEW_PATH, buildFile(EXCESS_FACTOR))).toMatchObject(
+    expect((await seafarer.postFile(PREVIEW_PATH, largestFile)).status).toBe(200);
+    expect(await seafarer.postFile(PREVIEW_PATH, oversizedFile)).toMatchObject(
       buildSpreadsheetError(errorCode),
     );
   });
