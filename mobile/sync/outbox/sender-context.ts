@@ -19,7 +19,7 @@ export interface SenderContext {
   api: RecordsApi;
   media: MediaService;
   storage: OutboxStorage;
-  /** Set once an upload has broken in this session. Later pages then start as resumable uploads. */
+  /** Set once an upload has broken since launch. Later pages then start as resumable uploads. */
   isLinkUnreliable: boolean;
   documentCache: DocumentCache;
 }

@@ -15,21 +15,31 @@ export function createPostgresAdapter(
 ): ReturnType<typeof createAdapter> {
   let listenConnection: PoolClient | undefined;
 
-  function isListenConnection(client: PoolClient): boolean {
-    return !pool.ending && client.listenerCount('notification') > 0;
+  const checkedOutClients = new WeakSet<PoolClient>();
+
+  function discardConnection(client: PoolClient): void {
+    client.release(true);
+    // The adapter releases its connection on close, and the pool throws on a second release.
+    client.release = () => undefined;
   }
 
+  function isListenConnection(client: PoolClient): boolean {
+    return checkedOutClients.has(client) && client.listenerCount('notification') > 0;
+  }
+
+  pool.on('acquire', (client) => checkedOutClients.add(client));
+  pool.on('release', (_error, client) => checkedOutClients.delete(client));
   pool.on('connect', (client) => {
     // The adapter replaces a lost LISTEN connection, but never returns its slot to the pool.
-    client.once('error', (error: Error) => {
-      if (listenConnection === client) listenConnection = undefined;
-      if (isListenConnection(client)) client.release(error);
+    client.once('error', () => {
+      if (isListenConnection(client)) discardConnection(client);
     });
     // LISTEN is the only query on that connection, so `drain` marks its completion.
     client.on('drain', () => {
       if (!isListenConnection(client) || listenConnection === client) return;
       // A loss during LISTEN makes the adapter reconnect twice, which would leave no connection for publishing.
-      listenConnection?.removeAllListeners('end').removeAllListeners('notification').release(true);
+      if (listenConnection && isListenConnection(listenConnection))
+        discardConnection(listenConnection.removeAllListeners('end'));
       listenConnection = client;
       onListening();
     });
