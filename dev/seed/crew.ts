@@ -1,7 +1,8 @@
+import { listUsualDocuments } from '@berthbook/domain/catalogues/usual-documents';
 import { shiftByDays, type IsoDate } from '@berthbook/domain/dates/iso-date';
 import type { ApplicationStep } from '@berthbook/domain/rules/application-steps';
 import type { AssignmentFields } from '@berthbook/domain/schemas/assignment';
-import type { DocumentFields } from '@berthbook/domain/schemas/document';
+import { documentFieldsSchema, type DocumentFields } from '@berthbook/domain/schemas/document';
 import type { ProfileUpdate } from '@berthbook/domain/schemas/profile';
 import { buildAssignments, buildDocuments } from './seafarer-career';
 
@@ -64,6 +65,24 @@ interface CrewRecord {
   assignments: AssignmentFields[];
 }
 
+/** The usual certificates of `rank`. Every third `index` lacks the last one, so that some applicants have a gap. */
+function buildRankCertificates(rank: string, index: number, today: IsoDate): DocumentFields[] {
+  return listUsualDocuments(rank)
+    .filter((type) => !COMMON_DOCUMENT_TYPES.includes(type))
+    .slice(0, index % 3 === 0 ? -1 : undefined)
+    .map((type, typeIndex) =>
+      documentFieldsSchema.parse({
+        category: 'certificate',
+        type,
+        title: type,
+        number: `SPEC-${3001 + typeIndex}`,
+        issuer: 'Example Maritime Authority',
+        issueDate: shiftByDays(today, typeIndex * 40 - 900),
+        expiryDate: shiftByDays(today, typeIndex * 40 + 925),
+      }),
+    );
+}
+
 /** `index` varies the dates, so that documents expire at different times and sea time differs. */
 export function buildCrewRecord([, rank, nationality]: CrewRow, index: number, today: IsoDate): CrewRecord {
   return {
@@ -77,6 +96,7 @@ export function buildCrewRecord([, rank, nationality]: CrewRow, index: number, t
     },
     documents: buildDocuments(shiftByDays(today, index * 23 - 60))
       .filter(({ type }) => COMMON_DOCUMENT_TYPES.includes(type))
+      .concat(buildRankCertificates(rank, index, today))
       .map((fields) => ({ ...fields, number: `${fields.number}-${index + 1}` })),
     assignments: buildAssignments(shiftByDays(today, 100 - index * 6))
       .slice(-3 - (index % 3), index % 2 === 0 ? undefined : -1)

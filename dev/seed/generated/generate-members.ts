@@ -12,6 +12,13 @@ import { CREW_COMPLEMENT, FAMILY_NAMES, ORIGINS, PREVIOUS_RANKS, VESSELS } from 
 
 const VALIDITY_DAYS = 5 * 365;
 
+const RANK_SPECIFIC_TYPE_PATTERN =
+  /^(CoC|GMDSS|ECDIS|Radar|Medical Care|Advanced .* Tanker)|Officer|Resource Management|Rating|Able Seafarer|Cook/;
+/** The document types that a seafarer of any rank may hold. */
+const GENERAL_TYPES = DOCUMENT_TYPES.entries
+  .map(({ name }) => name)
+  .filter((name) => !RANK_SPECIFIC_TYPE_PATTERN.test(name));
+
 export interface GeneratedMember {
   email: string;
   profile: Pick<Profile, 'fullName' | 'rank' | 'nationality' | 'homePort' | 'dob' | 'availableFrom'>;
@@ -57,8 +64,7 @@ function generateDocuments(
 ): GeneratedMember['documents'] {
   const currentCount = documentCount - 1;
   const types = new Set(usualTypes.filter(() => drawBoolean(98)).slice(0, currentCount));
-  while (types.size < Math.min(currentCount, DOCUMENT_TYPES.entries.length))
-    types.add(drawItem(DOCUMENT_TYPES.entries).name);
+  while (types.size < Math.min(currentCount, GENERAL_TYPES.length)) types.add(drawItem(GENERAL_TYPES));
 
   const documents = [...types].map((type) => {
     const daysToExpiry = drawBoolean(3) ? drawInteger(-5, 240) : drawInteger(240, VALIDITY_DAYS);
