@@ -9,14 +9,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApplySheet } from './ApplySheet';
 
-export function ApplyBar({ job }: { job: Job }): ReactElement {
+export function ApplyBar({ job }: { job: Job }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const hasApplied = useJobApplication(job.id) !== undefined;
+  const application = useJobApplication(job.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isClosed = job.status === 'closed';
 
-  if (hasApplied) {
+  // `OfferActions` has the controls for these statuses.
+  if (application?.status === 'offered' || application?.status === 'accepted') return null;
+  if (application) {
     return (
       <BottomBar>
         <Button

@@ -38,6 +38,7 @@ export function Composer({ thread }: { thread: Thread }): ReactElement {
       {errorMessage ? <Banner severity="error" message={errorMessage} /> : null}
       {body !== '' && (
         <SegmentedControl
+          isLabelHidden
           label={t('documents.category')}
           options={WRITABLE_CATEGORIES}
           getOptionLabel={(option) => t(`messages.categories.${option}`)}
@@ -51,7 +52,7 @@ export function Composer({ thread }: { thread: Thread }): ReactElement {
             multiline
             label={t('messages.message')}
             placeholder={t('messages.placeholder')}
-            className="max-h-32 min-h-12"
+            className="max-h-24 min-h-12 web:[field-sizing:content]"
             value={body}
             onChangeText={setBody}
           />

@@ -19,7 +19,8 @@ export function ThreadSummary({ thread }: { thread: Thread }): ReactElement {
       <Text variant="strong" className={mergeClasses(unreadCount > 0 && 'font-bold')}>
         {accountName}
       </Text>
-      <Text variant="detail" numberOfLines={2}>
+      {/* Two lines of this width hold less than the server's preview, so a cut shows an ellipsis. */}
+      <Text variant="detail" numberOfLines={2} className="max-w-sm">
         {useMessageText(lastMessage)}
       </Text>
       <View className="mt-1 flex-row flex-wrap items-center gap-2">

@@ -9,6 +9,8 @@ const MAX_OPTIONS_PER_ROW = 3;
 
 interface SegmentedControlProps<Value> {
   label: string;
+  /** Keeps `label` as the accessible name only. */
+  isLabelHidden?: boolean;
   options: readonly Value[];
   getOptionLabel: (option: Value) => string;
   value: Value;
@@ -17,6 +19,7 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value extends string>({
   label,
+  isLabelHidden = false,
   options,
   getOptionLabel,
   value,
@@ -24,7 +27,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View className="gap-1.5">
-      <Text variant="label">{label}</Text>
+      {!isLabelHidden && <Text variant="label">{label}</Text>}
       <View
         role="radiogroup"
         aria-label={label}
