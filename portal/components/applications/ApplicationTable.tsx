@@ -52,7 +52,9 @@ const COLUMNS: TableColumn<CompanyApplication>[] = [
     header: 'Applied',
     isSecondary: true,
     getSortValue: ({ profileSnapshotAt }) => profileSnapshotAt,
-    renderCell: ({ profileSnapshotAt }) => formatTimestamp(profileSnapshotAt),
+    renderCell: ({ profileSnapshotAt }) => (
+      <span className="whitespace-nowrap">{formatTimestamp(profileSnapshotAt)}</span>
+    ),
   },
   {
     id: 'fit',

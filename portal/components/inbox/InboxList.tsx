@@ -75,7 +75,8 @@ export function InboxRow({
           </RowLink>
           {badges}
         </div>
-        <p className={twJoin('line-clamp-2 max-w-3xl', !isUnread && 'text-muted')}>{preview}</p>
+        {/* Two lines of this width hold less than the server's preview, so a cut shows an ellipsis. */}
+        <p className={twJoin('line-clamp-2 max-w-sm', !isUnread && 'text-muted')}>{preview}</p>
       </div>
       <div className="flex shrink-0 flex-col items-end gap-1 text-xs leading-5">
         <time dateTime={timestamp} className={isUnread ? 'font-bold' : 'text-muted'}>

@@ -19,7 +19,7 @@ export function ApplicationTotal({ job }: { job: CompanyJob }): ReactElement {
     <Link
       to="/applications"
       search={{ jobId: job.id }}
-      className="relative inline-flex min-h-10 items-center gap-2 whitespace-nowrap"
+      className="relative inline-flex min-h-10 flex-wrap items-center gap-x-2 gap-y-1 whitespace-nowrap"
     >
       <span className="text-link hover:underline">{formatCount(totalCount, 'application')}</span>
       {newCount > 0 && <Badge {...APPLICATION_BADGES.submitted} label={`${newCount} new`} />}

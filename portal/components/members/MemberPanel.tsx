@@ -17,8 +17,8 @@ interface MemberPanelProps {
 
 export function MemberPanel({ userId, children }: MemberPanelProps): ReactElement {
   const navigate = useNavigate();
-  const closePanel = (): void =>
-    void navigate({ to: '.', search: (search) => ({ ...search, userId: undefined }) });
+  const closePanel = (): Promise<void> =>
+    navigate({ to: '.', search: (search) => ({ ...search, userId: undefined }) });
   const { data: record } = useSeafarerRecord(userId);
   const removeMember = useRemoveMember(closePanel);
   const thread = useThreads({ userId }).data?.[0];

@@ -29,7 +29,7 @@ function AreaLink({ to, label, icon: Icon, count = 0 }: AreaLinkProps): ReactEle
   return (
     <Link
       to={to}
-      className="group relative flex items-center gap-1 whitespace-nowrap border-transparent px-2 py-3 font-medium text-muted -outline-offset-2 hover:bg-foreground/5 hover:text-foreground data-[status=active]:border-gold data-[status=active]:bg-foreground/10 data-[status=active]:text-foreground max-xl:flex-col max-xl:text-xs max-md:border-b-4 md:border-l-4 xl:gap-3 xl:px-4"
+      className="group relative flex items-center gap-1 whitespace-nowrap border-transparent px-2 py-3 font-medium text-muted -outline-offset-2 hover:bg-foreground/5 hover:text-foreground data-[status=active]:border-gold data-[status=active]:bg-foreground/10 data-[status=active]:text-foreground max-xl:flex-col max-xl:text-xs max-md:border-b-4 md:border-l-4 md:max-xl:py-1 xl:gap-3 xl:px-4"
     >
       <Icon size={20} className="group-data-[status=active]:text-gold" />
       {label}

@@ -14,7 +14,7 @@ export function BulkBar({ selectedCount, onClear, children }: BulkBarProps): Rea
     <div
       role="group"
       aria-label="Selection"
-      className="navy-block sticky bottom-0 z-20 flex flex-wrap items-center gap-2 py-2 pl-1 pr-4"
+      className="navy-block sticky bottom-0 z-20 flex flex-wrap items-center justify-end gap-2 py-2 pl-1 pr-4"
     >
       <IconButton icon={X} label="Clear selection" onClick={onClear} />
       <p role="status" className="mr-auto font-bold">

@@ -13,7 +13,7 @@ const SORT_STATES = {
 
 function getCellClasses<Item>({ isSecondary, isRightAligned }: TableColumn<Item>): string {
   return twJoin(
-    'px-4',
+    'px-2 first:pl-4 last:pr-4 xl:px-4',
     isRightAligned ? 'text-right' : 'text-left',
     isSecondary && 'max-lg:hidden group-data-[split=true]/page:hidden',
   );
@@ -60,7 +60,7 @@ export function BodyCell<Item>({ column, item }: { column: TableColumn<Item>; it
 
 export function SelectionCell(checkboxProps: ComponentProps<typeof Checkbox>): ReactElement {
   return (
-    <td className="w-9 p-0">
+    <td className="w-11 p-0 xl:w-9">
       <label className="relative z-10 -mr-2 flex size-11 cursor-pointer items-center pl-4">
         <Checkbox {...checkboxProps} />
       </label>

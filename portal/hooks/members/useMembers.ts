@@ -35,7 +35,7 @@ export function useDownloadCv(): Action<Profile> {
   });
 }
 
-export function useRemoveMember(onRemoved: () => void): Action<SeafarerRecord> {
+export function useRemoveMember(onRemoved: () => Promise<void>): Action<SeafarerRecord> {
   const { api } = useSessionScope();
   return useAction({
     getConfirmation: ({ profile }) => ({
@@ -46,7 +46,8 @@ export function useRemoveMember(onRemoved: () => void): Action<SeafarerRecord> {
     }),
     sendRequest: async ({ membershipId }) => {
       await api.decideMembership(membershipId, 'remove');
-      onRemoved();
+      // Awaited, so that the refetch after the write does not request the removed record.
+      await onRemoved();
     },
     successMessage: 'Member removed',
   });

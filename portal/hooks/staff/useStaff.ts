@@ -14,11 +14,19 @@ export function useStaff(): PagedList<StaffMember> {
   return usePagedList(useSessionScope().queries.staff);
 }
 
-export function useUpdateStaffRole({ id }: StaffMember): Action<StaffRole> {
+export function useUpdateStaffRole({ id, fullName }: StaffMember): Action<StaffRole> {
   const { api } = useSessionScope();
   const { user } = useSession();
   return useAction({
-    getConfirmation: () => (id === user.id ? SELF_DEMOTION_DIALOG : null),
+    getConfirmation: (role) => {
+      if (role !== 'admin') return id === user.id ? SELF_DEMOTION_DIALOG : null;
+      return {
+        title: `Make ${fullName} an admin?`,
+        message: 'An admin can invite and remove staff, including you.',
+        confirmLabel: 'Make admin',
+        isDestructive: false,
+      };
+    },
     sendRequest: (role) => api.updateStaffRole(id, role),
     successMessage: 'Role changed',
   });
