@@ -1,14 +1,17 @@
 import Constants from 'expo-constants';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, Text, TouchableOpacity, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import type { PushBannerState } from './dev-push-service';
+
+const DISPLAY_DURATION_MS = 10_000;
+const TOP_BAR_HEIGHT = 64;
 
 // The banner imitates the operating system, so it does not use the app's theme.
 const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
-    top: Constants.statusBarHeight + 8,
+    top: Constants.statusBarHeight + TOP_BAR_HEIGHT + 8,
     left: 8,
     right: 8,
     maxWidth: 420,
@@ -26,6 +29,12 @@ const styles = StyleSheet.create({
 
 export function PushBanner({ store }: { store: StoreApi<PushBannerState> }): ReactElement | null {
   const { banner } = useStore(store);
+
+  useEffect(() => {
+    if (!banner) return;
+    const timer = setTimeout(() => store.setState({ banner: null }), DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [banner, store]);
 
   function hideBanner(): void {
     store.setState({ banner: null });
