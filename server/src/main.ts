@@ -6,8 +6,8 @@ import { startServer } from './server';
 import { parseSettings } from './settings';
 
 const settings = parseSettings(process.env);
-// Asynchronous writes keep a system call out of each request. pino flushes at exit.
-const logger = pino(destination({ sync: false }));
+// Buffered writes keep a system call out of each request. pino flushes at exit.
+const logger = pino(destination({ sync: false, minLength: 8192, periodicFlush: 250 }));
 const pushSenders = createPushSenders(settings);
 const server = await startServer(settings, {
   storage: createStorage(settings),

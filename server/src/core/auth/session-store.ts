@@ -2,6 +2,7 @@ import type { User } from '@berthbook/domain/schemas/auth';
 import type { StaffSession } from '@berthbook/domain/schemas/company';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database, QueryExecutor } from '../../db/database';
+import { prepareFlatQuery } from '../../db/flat-query';
 import { accounts, sessions, staff, users, type UserKind } from '../../db/schema';
 import { NOW } from '../../db/schema/columns';
 import { computeSha256 } from '../sha256';
@@ -30,12 +31,13 @@ export interface SessionStore {
 
 export function createSessionStore(database: Database): SessionStore {
   const idleTime = sql`now() - ${sessions.lastUsedAt}`;
+  const sessionColumns = {
+    ...USER_COLUMNS,
+    sessionId: sessions.id,
+    isTouchDue: sql<boolean>`${idleTime} > ${TOUCH_INTERVAL}`,
+  };
   const sessionQuery = database
-    .select({
-      id: sessions.id,
-      user: USER_COLUMNS,
-      isTouchDue: sql<boolean>`${idleTime} > ${TOUCH_INTERVAL}`,
-    })
+    .select(sessionColumns)
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
@@ -45,8 +47,8 @@ export function createSessionStore(database: Database): SessionStore {
         // `lastUsedAt` lags the last request by up to one touch interval.
         sql`${idleTime} < ${IDLE_TIMEOUT} + ${TOUCH_INTERVAL}`,
       ),
-    )
-    .prepare('find_session');
+    );
+  const selectSession = prepareFlatQuery(database, 'find_session', sessionColumns, sessionQuery);
   const staffQuery = database
     .select({
       user: {
@@ -70,15 +72,15 @@ export function createSessionStore(database: Database): SessionStore {
     },
 
     async findSession(token, kind) {
-      const [session] = await sessionQuery.execute({
+      const [row] = await selectSession({
         tokenHash: computeSha256(token),
         kind,
         idleTimeoutDays: IDLE_TIMEOUT_DAYS[kind],
       });
-      if (session?.isTouchDue) {
-        await database.update(sessions).set({ lastUsedAt: NOW }).where(eq(sessions.id, session.id));
-      }
-      return session;
+      if (!row) return undefined;
+      const { sessionId: id, isTouchDue, ...user } = row;
+      if (isTouchDue) await database.update(sessions).set({ lastUsedAt: NOW }).where(eq(sessions.id, id));
+      return { id, user };
     },
 
     async findStaff(userId) {

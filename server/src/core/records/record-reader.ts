@@ -1,9 +1,10 @@
 import type { Assignment } from '@berthbook/domain/schemas/assignment';
 import type { DocumentRecord, StoredFile } from '@berthbook/domain/schemas/document';
 import type { Profile } from '@berthbook/domain/schemas/profile';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { assignments, documentPages, documents, profiles } from '../../db/schema';
+import { prepareFlatQuery } from '../../db/flat-query';
+import { assignments, documentPages, documents, files, profiles } from '../../db/schema';
 import { ApiError } from '../api-error';
 import { throwMissingRecord, type RecordKey } from './owned-records';
 
@@ -21,23 +22,22 @@ interface PageRow {
   id: string;
   file: Pick<StoredFile, 'id' | 'contentType' | 'byteSize'>;
 }
-type DocumentRow = Omit<DocumentRecord, 'imageUrl' | 'pages'> & { pages: PageRow[] };
+type PageCells = [id: string, fileId: string, contentType: StoredFile['contentType'], byteSize: number];
+type DocumentRow = Omit<DocumentRecord, 'imageUrl' | 'pages'> & { pages: PageCells[] };
 type ProfileRow = Omit<Profile, 'photoUrl'> & { photoFileId: string | null };
 
-const PROFILE_SELECTION = {
-  columns: { nameKey: false, rankKey: false, nationalityKey: false, searchText: false },
-} as const;
-const ASSIGNMENT_SELECTION = { columns: { creationHash: false } } as const;
-const DOCUMENT_SELECTION = {
-  columns: { creationHash: false },
-  with: {
-    pages: {
-      columns: { id: true },
-      with: { file: { columns: { id: true, contentType: true, byteSize: true } } },
-      orderBy: documentPages.position,
-    },
-  },
-} as const;
+const { nameKey, rankKey, nationalityKey, searchText, ...PROFILE_COLUMNS } = getTableColumns(profiles);
+const { creationHash: _assignmentHash, ...ASSIGNMENT_COLUMNS } = getTableColumns(assignments);
+const { creationHash: _documentHash, ...DOCUMENT_COLUMNS } = {
+  ...getTableColumns(documents),
+  // With a join, the planner scans a small `files` table once per document.
+  pages: sql<PageCells[]>`(
+    select coalesce(json_agg((
+      select json_build_array(page.id, files.id, content_type, byte_size) from ${files} where files.id = file_id
+    ) order by position), '[]')
+    from ${documentPages} page where document_id = documents.id
+  )`,
+};
 
 export function buildFileUrl(fileId: string): string {
   return `/api/files/${fileId}`;
@@ -55,7 +55,9 @@ export function toStoredFile({ id, file }: PageRow): StoredFile {
 }
 
 function toDocument(row: DocumentRow): DocumentRecord {
-  const pages = row.pages.map(toStoredFile);
+  const pages = row.pages.map(([id, fileId, contentType, byteSize]) =>
+    toStoredFile({ id, file: { id: fileId, contentType, byteSize } }),
+  );
   return { ...row, pages, imageUrl: pages[0]?.url ?? null };
 }
 
@@ -69,46 +71,71 @@ export function createRecordReader(database: Database): RecordReader {
   const ownsDocument = eq(documents.userId, userIdParameter);
   const ownsAssignment = eq(assignments.userId, userIdParameter);
 
-  const profileQuery = database.query.profiles
-    .findFirst({ ...PROFILE_SELECTION, where: eq(profiles.userId, userIdParameter) })
-    .prepare('get_profile');
-  const documentListQuery = database.query.documents
-    .findMany({ ...DOCUMENT_SELECTION, where: ownsDocument, orderBy: [documents.title, documents.id] })
-    .prepare('list_documents');
-  const documentQuery = database.query.documents
-    .findFirst({ ...DOCUMENT_SELECTION, where: and(ownsDocument, eq(documents.id, idParameter)) })
-    .prepare('get_document');
-  const assignmentListQuery = database.query.assignments
-    .findMany({
-      ...ASSIGNMENT_SELECTION,
-      where: ownsAssignment,
-      orderBy: [desc(assignments.signOn), assignments.id],
-    })
-    .prepare('list_assignments');
-  const assignmentQuery = database.query.assignments
-    .findFirst({ ...ASSIGNMENT_SELECTION, where: and(ownsAssignment, eq(assignments.id, idParameter)) })
-    .prepare('get_assignment');
+  const selectProfile = prepareFlatQuery(
+    database,
+    'get_profile',
+    PROFILE_COLUMNS,
+    database.select(PROFILE_COLUMNS).from(profiles).where(eq(profiles.userId, userIdParameter)),
+  );
+  const selectDocuments = prepareFlatQuery(
+    database,
+    'list_documents',
+    DOCUMENT_COLUMNS,
+    database
+      .select(DOCUMENT_COLUMNS)
+      .from(documents)
+      .where(ownsDocument)
+      .orderBy(documents.title, documents.id),
+  );
+  const selectDocument = prepareFlatQuery(
+    database,
+    'get_document',
+    DOCUMENT_COLUMNS,
+    database
+      .select(DOCUMENT_COLUMNS)
+      .from(documents)
+      .where(and(ownsDocument, eq(documents.id, idParameter))),
+  );
+  const selectAssignments = prepareFlatQuery(
+    database,
+    'list_assignments',
+    ASSIGNMENT_COLUMNS,
+    database
+      .select(ASSIGNMENT_COLUMNS)
+      .from(assignments)
+      .where(ownsAssignment)
+      .orderBy(desc(assignments.signOn), assignments.id),
+  );
+  const selectAssignment = prepareFlatQuery(
+    database,
+    'get_assignment',
+    ASSIGNMENT_COLUMNS,
+    database
+      .select(ASSIGNMENT_COLUMNS)
+      .from(assignments)
+      .where(and(ownsAssignment, eq(assignments.id, idParameter))),
+  );
 
   return {
     async getProfile(userId) {
-      const row = await profileQuery.execute({ userId });
+      const [row] = await selectProfile({ userId });
       if (!row) throw new ApiError('not_found');
       return toProfile(row);
     },
 
     async listDocuments(userId) {
-      return (await documentListQuery.execute({ userId })).map(toDocument);
+      return (await selectDocuments({ userId })).map(toDocument);
     },
 
     async getDocument(key) {
-      const row = await documentQuery.execute({ ...key });
+      const [row] = await selectDocument({ ...key });
       return row ? toDocument(row) : throwMissingRecord(database, key);
     },
 
-    listAssignments: (userId) => assignmentListQuery.execute({ userId }),
+    listAssignments: (userId) => selectAssignments({ userId }),
 
     async getAssignment(key) {
-      return (await assignmentQuery.execute({ ...key })) ?? throwMissingRecord(database, key);
+      return (await selectAssignment({ ...key }))[0] ?? throwMissingRecord(database, key);
     },
   };
 }

@@ -7,6 +7,7 @@ import { ApiError } from '../../core/api-error';
 import { canReadJob, isJobListedFor } from '../../core/hiring/job-visibility';
 import { buildOrderBy, isAfterCursor, PAGE_QUERY_LIMIT, toListPage } from '../../core/pagination';
 import type { Services } from '../../core/services';
+import { prepareFlatQuery, type SelectQuery } from '../../db/flat-query';
 import { accounts, jobs } from '../../db/schema';
 import { JOB_COLUMNS, JOB_KEYSET } from './job-columns';
 
@@ -16,9 +17,7 @@ interface JobOperations {
   getJob: (userId: string, id: string) => Promise<Job>;
 }
 
-interface JobStatement {
-  execute: (placeholderValues: Record<string, string>) => Promise<Job[]>;
-}
+const COLUMNS = { ...JOB_COLUMNS, accountName: accounts.name };
 
 function buildFilter({ rank, vesselType, cursor }: JobQuery): SQL | undefined {
   return and(
@@ -29,9 +28,9 @@ function buildFilter({ rank, vesselType, cursor }: JobQuery): SQL | undefined {
 }
 
 export function createJobOperations({ database }: Services): JobOperations {
-  function selectJobs(...conditions: SQL[]): JobStatement & { prepare: (name: string) => JobStatement } {
+  function selectJobs(...conditions: SQL[]): SelectQuery<Job> {
     return database
-      .select({ ...JOB_COLUMNS, accountName: accounts.name })
+      .select(COLUMNS)
       .from(jobs)
       .innerJoin(accounts, eq(accounts.id, jobs.accountId))
       .where(and(...conditions))
@@ -41,23 +40,21 @@ export function createJobOperations({ database }: Services): JobOperations {
 
   const userIdParameter = sql.placeholder('userId');
   const listConditions = [eq(jobs.status, 'open'), isJobListedFor(userIdParameter)];
-  const firstPageQuery = selectJobs(...listConditions).prepare('list_jobs');
-  const jobQuery = selectJobs(eq(jobs.id, sql.placeholder('id')), canReadJob(userIdParameter)).prepare(
-    'get_job',
-  );
+  const selectFirstPage = prepareFlatQuery(database, 'list_jobs', COLUMNS, selectJobs(...listConditions));
+  const jobQuery = selectJobs(eq(jobs.id, sql.placeholder('id')), canReadJob(userIdParameter));
+  const selectJob = prepareFlatQuery(database, 'get_job', COLUMNS, jobQuery);
 
   return {
     async listJobs(userId, query) {
       const filter = buildFilter(query);
-      const statement = filter ? selectJobs(...listConditions, filter) : firstPageQuery;
-      return toListPage(JOB_KEYSET, await statement.execute({ userId }), ({ postedAt, id }) => [
-        postedAt,
-        id,
-      ]);
+      const rows = await (filter
+        ? selectJobs(...listConditions, filter).execute({ userId })
+        : selectFirstPage({ userId }));
+      return toListPage(JOB_KEYSET, rows, ({ postedAt, id }) => [postedAt, id]);
     },
 
     async getJob(userId, id) {
-      const [job] = await jobQuery.execute({ userId, id });
+      const [job] = await selectJob({ userId, id });
       if (!job) throw new ApiError('not_found');
       return job;
     },

@@ -4,6 +4,7 @@ import type { Message } from '@berthbook/domain/schemas/message';
 import { and, desc, eq, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
 import { toMessage, type AttachmentFile } from '../../core/messaging/message-record';
 import type { Database } from '../../db/database';
+import { prepareFlatQuery } from '../../db/flat-query';
 import { files, messages } from '../../db/schema';
 
 export const MAX_SEQUENCE = 2 ** 31 - 1;
@@ -25,8 +26,9 @@ export function createMessageReader(
   statementName: string,
   accessCondition?: SQL,
 ): ReadMessages {
+  const columns = { ...getTableColumns(messages), file: ATTACHMENT_FILE };
   const pageQuery = database
-    .select({ ...getTableColumns(messages), file: ATTACHMENT_FILE })
+    .select(columns)
     .from(messages)
     .leftJoin(files, eq(files.id, messages.attachmentId))
     .where(
@@ -37,11 +39,11 @@ export function createMessageReader(
       ),
     )
     .orderBy(desc(messages.sequence))
-    .limit(LIMITS.listPageSize)
-    .prepare(statementName);
+    .limit(LIMITS.listPageSize);
+  const selectPage = prepareFlatQuery(database, statementName, columns, pageQuery);
 
   return async (parameters, cursor) => {
-    const rows = await pageQuery.execute({ ...parameters, beforeSequence: cursor ?? MAX_SEQUENCE });
+    const rows = await selectPage({ ...parameters, beforeSequence: cursor ?? MAX_SEQUENCE });
     const items = rows.map((row) => toMessage({ message: row, file: row.file }));
     const oldestSequence = items.at(-1)?.sequence ?? 1;
     return { items, nextCursor: oldestSequence > 1 ? String(oldestSequence) : null };
