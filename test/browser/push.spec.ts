@@ -48,8 +48,9 @@ async function signInAsAdmin(portalPage) {
 async function becomeMember(page, portalPage, company) {
   await registerSeafarer(page, { fullName: FULL_NAME });
   await Promise.all([page.waitForResponse('**/api/devices'), requestToJoin(page, company.joinCode)]);
-  await activateRequest(portalPage, FULL_NAME);
-  await getPushBanner(page).getByRole('button', { name: 'Dismiss' }).click();
+  // The banner hides itself, so the click must already be waiting when it appears.
+  const dismissButton = getPushBanner(page).getByRole('button', { name: 'Dismiss' });
+  await Promise.all([dismissButton.click({ timeout: 60_000 }), activateRequest(portalPage, FULL_NAME)]);
 
   await page.goto('/');
   for (const notice of [/Welcome to Berthbook/, /accepted you/]) {

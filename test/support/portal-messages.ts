@@ -38,7 +38,7 @@ export async function sendMessageToMember(
   fullName: string,
   message: MessageInput,
 ): Promise<void> {
-  await page.goto('/company/members');
+  await page.goto(`/company/members?search=${encodeURIComponent(fullName)}`);
   await page.getByRole('link', { name: fullName, exact: true }).click();
   await page.getByRole('button', { name: 'Write message' }).click();
   await submitMessage(page, message);
