@@ -3,7 +3,6 @@ import { useAppRuntime } from '@/lib/app-runtime';
 import { createOfflineError } from '@berthbook/client/api-error';
 import { useEffect } from 'react';
 import type * as AuthFormSchemas from './auth-form-schemas';
-import type { LoginValues, RegistrationValues } from './auth-form-schemas';
 
 /** Zod is a sixth of the login screen's bytes, so it downloads while the user types. */
 function useSchemaLoader(): () => Promise<typeof AuthFormSchemas> {
@@ -15,10 +14,10 @@ export function useIsSharedDevicePossible(): boolean {
   return useAppRuntime().services.sessionStorage.supportsTabSessions;
 }
 
-export function useLoginForm(): SchemaForm<LoginValues, LoginValues> {
+export function useLoginForm(): SchemaForm<AuthFormSchemas.LoginValues, AuthFormSchemas.LoginValues> {
   const { services, sessionManager } = useAppRuntime();
   const loadSchemas = useSchemaLoader();
-  return useSchemaForm<LoginValues, LoginValues>({
+  return useSchemaForm({
     schema: async () => (await loadSchemas()).loginFormSchema,
     initialValues: { email: '', password: '', isPersistent: !useIsSharedDevicePossible() },
     onSubmit: async ({ isPersistent, ...request }) => {
@@ -28,10 +27,13 @@ export function useLoginForm(): SchemaForm<LoginValues, LoginValues> {
   });
 }
 
-export function useRegistrationForm(): SchemaForm<RegistrationValues, RegistrationValues> {
+export function useRegistrationForm(): SchemaForm<
+  AuthFormSchemas.RegistrationValues,
+  AuthFormSchemas.RegistrationValues
+> {
   const { services, sessionManager, sessionStore } = useAppRuntime();
   const loadSchemas = useSchemaLoader();
-  return useSchemaForm<RegistrationValues, RegistrationValues>({
+  return useSchemaForm({
     schema: async () => (await loadSchemas()).registrationFormSchema,
     initialValues: {
       fullName: '',
