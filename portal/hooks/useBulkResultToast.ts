@@ -1,4 +1,4 @@
-import { formatCount } from '@/lib/format';
+import { formatCount } from '@berthbook/domain/english-format';
 import type { BulkResult } from '@berthbook/domain/schemas/http';
 import { useFeedback } from './useFeedback';
 

@@ -6,15 +6,6 @@ import { MEBIBYTE } from '@berthbook/domain/limits';
 const KIBIBYTE = 1024;
 const TIME_FORMAT = new Intl.DateTimeFormat('en', { timeStyle: 'short', hourCycle: 'h23' });
 
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en');
-}
-
-/** `noun` is singular and has a regular plural. */
-export function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 export function formatTimestamp(timestamp: string): string {
   return formatDate(toIsoDate(new Date(timestamp)));
 }
@@ -36,8 +27,4 @@ export function formatFileSize(byteCount: number): string {
 export function formatDistance(date: IsoDate, today: IsoDate): string {
   const { unit, count } = measureDistance(date, today);
   return new Intl.RelativeTimeFormat('en', { numeric: 'auto' }).format(count, unit);
-}
-
-export function joinDetails(...details: (string | null)[]): string {
-  return details.filter(Boolean).join(' · ');
 }

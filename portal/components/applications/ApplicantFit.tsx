@@ -1,7 +1,7 @@
 import { FitBadge } from '@/components/fit/FitBadge';
 import { FitList } from '@/components/fit/FitList';
 import { Text } from '@/components/ui/Text';
-import { formatCount } from '@/lib/format';
+import { formatCount } from '@berthbook/domain/english-format';
 import { listGaps } from '@berthbook/domain/rules/job-fit';
 import type { FitCheck } from '@berthbook/domain/schemas/fit';
 import { ChevronDown } from 'lucide-react';

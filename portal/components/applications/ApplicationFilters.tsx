@@ -1,8 +1,8 @@
 import { FilterButtons } from '@/components/ui/FilterButtons';
 import { INPUT_CLASSES } from '@/components/ui/Input';
 import { useJob, useJobs } from '@/hooks/jobs/useJobs';
-import { joinDetails } from '@/lib/format';
 import { formatDate } from '@berthbook/domain/dates/date-text';
+import { joinDetails } from '@berthbook/domain/english-format';
 import { APPLICATION_STATUSES } from '@berthbook/domain/rules/application-steps';
 import type { ApplicationQuery } from '@berthbook/domain/schemas/application';
 import { useNavigate, useSearch } from '@tanstack/react-router';

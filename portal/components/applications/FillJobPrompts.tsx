@@ -2,7 +2,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Text } from '@/components/ui/Text';
 import { useApplications } from '@/hooks/applications/useApplications';
 import { countOpenApplications, useFillableJobs, useFillJob } from '@/hooks/applications/useFillJob';
-import { formatCount } from '@/lib/format';
+import { formatCount } from '@berthbook/domain/english-format';
 import type { CompanyJob } from '@berthbook/domain/schemas/job';
 import { Handshake } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import type { BadgeProps } from '@/components/ui/Badge';
-import { formatCount } from '@/lib/format';
+import { formatCount } from '@berthbook/domain/english-format';
 import type { ApplicationStatus } from '@berthbook/domain/rules/application-steps';
 import type { CompanyApplication } from '@berthbook/domain/schemas/application';
 import { Eye, Handshake, Inbox, Send, Star, Undo2, X } from 'lucide-react';

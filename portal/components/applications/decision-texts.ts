@@ -1,6 +1,6 @@
 import type { DecisionStep, DecisionTexts } from '@/hooks/applications/useApplications';
 import type { DialogRequest } from '@/hooks/useFeedback';
-import { formatCount } from '@/lib/format';
+import { formatCount } from '@berthbook/domain/english-format';
 import { listGaps } from '@berthbook/domain/rules/job-fit';
 import type { CompanyApplication } from '@berthbook/domain/schemas/application';
 import { formatApplicantNames } from './application-text';

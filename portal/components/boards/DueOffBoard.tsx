@@ -5,7 +5,7 @@ import type { TableColumn } from '@/components/table/table-model';
 import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useDueOffMembers } from '@/hooks/boards/useBoards';
-import { formatNumber } from '@/lib/format';
+import { formatNumber } from '@berthbook/domain/english-format';
 import { MAX_MONTHS_ON_BOARD } from '@berthbook/domain/rules/current-ship';
 import type { CrewMember } from '@berthbook/domain/schemas/crew';
 import { useSearch } from '@tanstack/react-router';

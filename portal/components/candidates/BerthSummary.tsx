@@ -2,8 +2,8 @@ import { describeBerth, describeRequirements, formatDuration } from '@/component
 import { ButtonLink } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { PagedList } from '@/hooks/usePagedList';
-import { formatNumber, joinDetails } from '@/lib/format';
 import { formatDate } from '@berthbook/domain/dates/date-text';
+import { formatNumber, joinDetails } from '@berthbook/domain/english-format';
 import type { Candidate } from '@berthbook/domain/schemas/crew';
 import type { CompanyJob } from '@berthbook/domain/schemas/job';
 import type { ReactElement } from 'react';

@@ -1,5 +1,5 @@
 import { Badge } from '@/components/ui/Badge';
-import { formatCount } from '@/lib/format';
+import { formatCount } from '@berthbook/domain/english-format';
 import { listGaps } from '@berthbook/domain/rules/job-fit';
 import type { FitCheck } from '@berthbook/domain/schemas/fit';
 import { Check, TriangleAlert } from 'lucide-react';

@@ -1,5 +1,6 @@
 import { ScanViewer } from '@/components/record/ScanViewer';
-import { formatFileSize, joinDetails } from '@/lib/format';
+import { formatFileSize } from '@/lib/format';
+import { joinDetails } from '@berthbook/domain/english-format';
 import type { Attachment } from '@berthbook/domain/schemas/message';
 import { useState, type ReactElement } from 'react';
 

@@ -2,7 +2,7 @@ import { Button } from '@/components/ui/Button';
 import { Modal } from '@/components/ui/Modal';
 import { useMessageForm } from '@/hooks/inbox/useMessageForm';
 import { useSendToMembers, type Recipient } from '@/hooks/inbox/useSendToMembers';
-import { formatCount } from '@/lib/format';
+import { formatCount } from '@berthbook/domain/english-format';
 import type { ReactElement } from 'react';
 import { Composer } from './Composer';
 

@@ -2,7 +2,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { Banner } from '@/components/ui/Banner';
 import { QueryGate } from '@/components/ui/QueryGate';
 import { useInvitationPreview, useInviteCrew } from '@/hooks/invitations/useCrewInvitations';
-import { formatCount, formatNumber, joinDetails } from '@/lib/format';
+import { formatCount, formatNumber, joinDetails } from '@berthbook/domain/english-format';
 import { LIMITS } from '@berthbook/domain/limits';
 import type { CrewInvitationPreview } from '@berthbook/domain/schemas/crew-invitation';
 import { SendHorizontal } from 'lucide-react';

@@ -1,7 +1,7 @@
 import { APPLICATION_BADGES } from '@/components/applications/application-text';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
-import { formatCount, formatNumber } from '@/lib/format';
+import { formatCount, formatNumber } from '@berthbook/domain/english-format';
 import { APPLICATION_STATUSES } from '@berthbook/domain/rules/application-steps';
 import type { CompanyJob } from '@berthbook/domain/schemas/job';
 import { Link } from '@tanstack/react-router';

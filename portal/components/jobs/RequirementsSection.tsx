@@ -1,6 +1,6 @@
 import { FactList } from '@/components/ui/FactList';
 import { PanelSection } from '@/components/ui/PanelSection';
-import { formatCount } from '@/lib/format';
+import { formatCount } from '@berthbook/domain/english-format';
 import type { Requirements } from '@berthbook/domain/schemas/fit';
 import type { ReactElement } from 'react';
 

@@ -1,5 +1,5 @@
-import { formatCount, formatNumber, joinDetails } from '@/lib/format';
 import { formatDate } from '@berthbook/domain/dates/date-text';
+import { formatCount, formatNumber, joinDetails } from '@berthbook/domain/english-format';
 import type { CompanyJob } from '@berthbook/domain/schemas/job';
 
 export function describeBerth({ rank, vesselType, vesselName }: CompanyJob): string {

@@ -1,5 +1,5 @@
 import { useOverview } from '@/hooks/company/useCompany';
-import { formatNumber } from '@/lib/format';
+import { formatNumber } from '@berthbook/domain/english-format';
 import { Link, type LinkProps } from '@tanstack/react-router';
 import {
   Briefcase,

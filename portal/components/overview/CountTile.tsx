@@ -1,5 +1,5 @@
 import { Text } from '@/components/ui/Text';
-import { formatNumber } from '@/lib/format';
+import { formatNumber } from '@berthbook/domain/english-format';
 import { createLink } from '@tanstack/react-router';
 import type { LucideIcon } from 'lucide-react';
 import type { ComponentProps, ReactElement } from 'react';

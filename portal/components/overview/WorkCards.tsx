@@ -9,8 +9,9 @@ import { Card } from '@/components/ui/Card';
 import { useApplications } from '@/hooks/applications/useApplications';
 import { useJobs } from '@/hooks/jobs/useJobs';
 import { useJoinRequests } from '@/hooks/members/useJoinRequests';
-import { formatTimestamp, joinDetails } from '@/lib/format';
+import { formatTimestamp } from '@/lib/format';
 import { formatDate } from '@berthbook/domain/dates/date-text';
+import { joinDetails } from '@berthbook/domain/english-format';
 import type { ReactElement } from 'react';
 import { PreviewList } from './PreviewList';
 

@@ -2,9 +2,9 @@ import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
-import { formatCount, formatNumber, joinDetails } from '@/lib/format';
 import { formatDate } from '@berthbook/domain/dates/date-text';
 import type { IsoDate } from '@berthbook/domain/dates/iso-date';
+import { formatCount, formatQuantity, joinDetails } from '@berthbook/domain/english-format';
 import { countSeaDays } from '@berthbook/domain/rules/sea-time';
 import { isOnBoard, sortNewestFirst } from '@berthbook/domain/rules/service-spans';
 import type { Assignment } from '@berthbook/domain/schemas/assignment';
@@ -12,10 +12,6 @@ import type { SeafarerRecord } from '@berthbook/domain/schemas/crew';
 import { Anchor, Clock, Ship } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { twJoin } from 'tailwind-merge';
-
-function formatQuantity(value: number | null, unit: string): string | null {
-  return value === null ? null : `${formatNumber(value)} ${unit}`;
-}
 
 function describeVessel({
   imo,

@@ -1,7 +1,8 @@
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
-import { formatDistance, joinDetails } from '@/lib/format';
+import { formatDistance } from '@/lib/format';
 import { formatDate } from '@berthbook/domain/dates/date-text';
 import type { IsoDate } from '@berthbook/domain/dates/iso-date';
+import { joinDetails } from '@berthbook/domain/english-format';
 import { getDocumentStatus, type DocumentStatus } from '@berthbook/domain/rules/document-status';
 import { Archive, Check, Clock, TriangleAlert } from 'lucide-react';
 import { useState, type ReactElement } from 'react';

@@ -3,7 +3,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { useDownloadCv } from '@/hooks/members/useMembers';
 import { useToday } from '@/hooks/useToday';
-import { formatCount, joinDetails } from '@/lib/format';
+import { formatCount, joinDetails } from '@berthbook/domain/english-format';
 import { isOnBoard } from '@berthbook/domain/rules/service-spans';
 import type { SeafarerRecord } from '@berthbook/domain/schemas/crew';
 import { Download } from 'lucide-react';

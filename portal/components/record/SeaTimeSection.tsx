@@ -1,7 +1,7 @@
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PanelSection } from '@/components/ui/PanelSection';
 import { Text } from '@/components/ui/Text';
-import { formatCount, formatNumber } from '@/lib/format';
+import { formatCount, formatNumber } from '@berthbook/domain/english-format';
 import type { DayTotal } from '@berthbook/domain/rules/sea-time';
 import type { SeafarerRecord } from '@berthbook/domain/schemas/crew';
 import { ChartColumn } from 'lucide-react';

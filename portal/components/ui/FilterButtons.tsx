@@ -1,4 +1,4 @@
-import { formatNumber } from '@/lib/format';
+import { formatNumber } from '@berthbook/domain/english-format';
 import type { ReactElement } from 'react';
 import { twJoin } from 'tailwind-merge';
 

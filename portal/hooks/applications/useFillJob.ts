@@ -1,7 +1,7 @@
 import { useJobs } from '@/hooks/jobs/useJobs';
 import { useAction, type Action } from '@/hooks/useAction';
-import { formatCount } from '@/lib/format';
 import { useSessionScope } from '@/lib/session-scope';
+import { formatCount } from '@berthbook/domain/english-format';
 import { OPEN_APPLICATION_STATUSES } from '@berthbook/domain/rules/application-steps';
 import type { CompanyJob } from '@berthbook/domain/schemas/job';
 

@@ -1,6 +1,6 @@
 import { useFeedback } from '@/hooks/useFeedback';
-import { formatCount } from '@/lib/format';
 import { useSessionScope } from '@/lib/session-scope';
+import { formatCount } from '@berthbook/domain/english-format';
 import type { CrewMember } from '@berthbook/domain/schemas/crew';
 import type { CompanyMessage } from '@berthbook/domain/schemas/message';
 

@@ -1,8 +1,8 @@
 import { useAction, type Action } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
-import { formatCount } from '@/lib/format';
 import { useSessionScope } from '@/lib/session-scope';
+import { formatCount } from '@berthbook/domain/english-format';
 import type { CrewInvitation, CrewInvitationPreview } from '@berthbook/domain/schemas/crew-invitation';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';

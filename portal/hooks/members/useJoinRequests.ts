@@ -1,8 +1,8 @@
 import { useAction, type Action } from '@/hooks/useAction';
 import { useBulkResultToast } from '@/hooks/useBulkResultToast';
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
-import { formatCount } from '@/lib/format';
 import { useSessionScope } from '@/lib/session-scope';
+import { formatCount } from '@berthbook/domain/english-format';
 import type { CompanyMembership } from '@berthbook/domain/schemas/membership';
 
 export function useJoinRequests({ loadsAllPages = false } = {}): PagedList<CompanyMembership> {

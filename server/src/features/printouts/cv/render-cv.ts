@@ -3,11 +3,11 @@ import type { DocumentCategory } from '@berthbook/domain/catalogues/document-typ
 import { RANKS } from '@berthbook/domain/catalogues/ranks';
 import { formatDate } from '@berthbook/domain/dates/date-text';
 import type { IsoDate } from '@berthbook/domain/dates/iso-date';
+import { joinDetails } from '@berthbook/domain/english-format';
 import { partitionByArchived } from '@berthbook/domain/rules/document-archive';
 import { sortByCatalogueOrder } from '@berthbook/domain/rules/document-list';
 import type { SeafarerRecord } from '@berthbook/domain/schemas/crew';
 import { buildDocumentColumns } from '../document-columns';
-import { joinDetails } from '../layout/format';
 import { createPdf, drawBanner, drawTextSection, finishPdf } from '../layout/page';
 import { drawTable } from '../layout/table';
 import { drawParticulars } from './particulars';

@@ -1,19 +1,16 @@
 import { RANKS } from '@berthbook/domain/catalogues/ranks';
 import { formatDate } from '@berthbook/domain/dates/date-text';
 import { getEarlierDate, type IsoDate } from '@berthbook/domain/dates/iso-date';
+import { formatNumber, formatQuantity, joinDetails } from '@berthbook/domain/english-format';
 import { countSeaDays } from '@berthbook/domain/rules/sea-time';
 import { isOnBoard, sortNewestFirst } from '@berthbook/domain/rules/service-spans';
 import type { Assignment } from '@berthbook/domain/schemas/assignment';
-import { formatNumber, formatOptionalDate, joinDetails } from '../layout/format';
+import { formatOptionalDate } from '../layout/format';
 import { drawTextSection } from '../layout/page';
 import { drawTable, type Column } from '../layout/table';
 import type { Pdf } from '../layout/text';
 
 const HEADING = 'Sea service';
-
-function formatQuantity(value: number | null, unit: string): string | null {
-  return value === null ? null : `${formatNumber(value)} ${unit}`;
-}
 
 function buildColumns(today: IsoDate): Column<Assignment>[] {
   const labelIfPlanned = (date: IsoDate | null): string | null => (date && date > today ? 'Planned' : null);

@@ -1,10 +1,10 @@
 import { formatDate } from '@berthbook/domain/dates/date-text';
 import type { IsoDate } from '@berthbook/domain/dates/iso-date';
+import { formatCount, formatNumber } from '@berthbook/domain/english-format';
 import { DAYS_PER_SERVICE_MONTH, toServiceDuration } from '@berthbook/domain/rules/sea-months';
 import { computeSeaTime, type DayTotal } from '@berthbook/domain/rules/sea-time';
 import { computeServedSpans } from '@berthbook/domain/rules/service-spans';
 import type { Assignment } from '@berthbook/domain/schemas/assignment';
-import { formatCount, formatNumber } from '../layout/format';
 import { drawTable, type Column } from '../layout/table';
 import type { Pdf } from '../layout/text';
 

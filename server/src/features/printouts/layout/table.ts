@@ -1,4 +1,4 @@
-import { DETAIL_SEPARATOR } from './format';
+import { DETAIL_SEPARATOR } from '@berthbook/domain/english-format';
 import {
   drawHairline,
   drawHeading,

@@ -1,8 +1,8 @@
 import { formatDate } from '@berthbook/domain/dates/date-text';
 import type { IsoDate } from '@berthbook/domain/dates/iso-date';
+import { formatCount, joinDetails } from '@berthbook/domain/english-format';
 import type { DocumentRecord } from '@berthbook/domain/schemas/document';
 import { buildDocumentColumns } from '../document-columns';
-import { formatCount, joinDetails } from '../layout/format';
 import { createPdf, drawBanner } from '../layout/page';
 import { drawTable } from '../layout/table';
 import type { Pdf } from '../layout/text';
