@@ -38,13 +38,11 @@ export function createArbitraries(today: IsoDate) {
     .map(({ dayCount, ...fields }) =>
       buildAssignment({ ...fields, signOff: shiftByDays(fields.signOn, dayCount) }),
     );
-  const openAssignment = fc
-    .tuple(assignment, fc.boolean())
-    .map(([fields, isPlanned]) => ({
-      ...fields,
-      signOff: null,
-      plannedSignOff: isPlanned ? fields.signOff : null,
-    }));
+  const openAssignment = fc.tuple(assignment, fc.boolean()).map(([fields, isPlanned]) => ({
+    ...fields,
+    signOff: null,
+    plannedSignOff: isPlanned ? fields.signOff : null,
+  }));
 
   const createDocument = (type: fc.Arbitrary<string>) =>
     fc.record({

@@ -25,18 +25,18 @@ const test = portalTest.extend({
     use((await member.listThreads()).items.find(({ isDefault }) => !isDefault)),
   sendReply: async ({ member, thread }, use) => {
     const controller = new AbortController();
-    const connected = Promise.withResolvers();
+    let isConnected = false;
     const ignoreEvent = () => {};
     const client = connectRealtime(
       { ...member.connection, signal: controller.signal },
       {
-        connect: connected.resolve,
+        connect: () => (isConnected = true),
         'message:new': ignoreEvent,
         'thread:read': ignoreEvent,
         'thread:updated': ignoreEvent,
       },
     );
-    await connected.promise;
+    await expect.poll(() => isConnected).toBe(true);
     await use((body) => client.sendMessage({ threadId: thread.id, category: 'general', body }));
     controller.abort();
   },
